@@ -1,0 +1,3 @@
+import type { AnyKind } from '../records';
+
+export const medicineKinds: readonly AnyKind[] = [];

@@ -1,0 +1,3 @@
+import type { AnyKind } from '../records';
+
+export const pharmacyKinds: readonly AnyKind[] = [];

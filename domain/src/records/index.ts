@@ -1,0 +1,5 @@
+export * from './edit';
+export * from './kind';
+export * from './merge';
+export * from './protocol';
+export * from './stamp';

@@ -1,0 +1,3 @@
+import type { SampleHistory } from './history';
+
+export const safetySample: SampleHistory = () => [];
