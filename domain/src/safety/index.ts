@@ -1,3 +1,2 @@
-import type { AnyKind } from '../records';
-
-export const safetyKinds: readonly AnyKind[] = [];
+export * from './fixes';
+export * from './kinds';
