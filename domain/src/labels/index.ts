@@ -1,3 +1,8 @@
 import type { AnyKind } from '../records';
+import { labelsKind } from './kind';
 
-export const labelKinds: readonly AnyKind[] = [];
+export * from './kind';
+export { quoteLabel } from './quote';
+export * from './topics';
+
+export const labelKinds: readonly AnyKind[] = [labelsKind];

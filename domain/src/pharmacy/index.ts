@@ -1,3 +1,7 @@
 import type { AnyKind } from '../records';
+import { pharmaciesKind } from './kind';
 
-export const pharmacyKinds: readonly AnyKind[] = [];
+export * from './kind';
+export * from './phone';
+
+export const pharmacyKinds: readonly AnyKind[] = [pharmaciesKind];
