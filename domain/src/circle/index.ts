@@ -1,1 +1,12 @@
-export {};
+export * from './access';
+export * from './helpBoard';
+export * from './helpNews';
+export * from './helpRequest';
+export * from './helpTransitions';
+export * from './inviteCode';
+export * from './membership';
+export * from './people';
+export * from './post';
+export * from './postContent';
+export * from './refusal';
+export * from './state';

@@ -1,0 +1,64 @@
+import type { BoardViewer } from './helpBoard';
+import { type HelpEvent, type HelpRequest, isLiveRequest } from './helpRequest';
+
+export interface HelpNews {
+  request: HelpRequest;
+  event: HelpEvent;
+}
+
+// When several things happened to one request, the earliest kind here is the one to tell.
+const WEIGHTIEST_FIRST: HelpEvent['kind'][] = [
+  'withdrawn',
+  'thanked',
+  'done',
+  'finished',
+  'claimed',
+  'asked',
+  'reopened',
+  'released',
+  'planned',
+  'edited',
+  'noted',
+];
+
+function concerns(viewer: BoardViewer, request: HelpRequest, event: HelpEvent): boolean {
+  if (event.byId === viewer.userId) return false;
+  if (event.kind === 'released' && request.status !== 'open') return false;
+  if (viewer.isOwner || request.claim?.userId === viewer.userId) return true;
+  if (event.kind === 'noted') {
+    return isLiveRequest(request) && request.notes.some(({ authorId }) => authorId === viewer.userId);
+  }
+  return request.status === 'open' && ['asked', 'reopened', 'released'].includes(event.kind);
+}
+
+/** What others did after `since` that matters to the viewer: one line a request, newest first. */
+export function helpNewsSince(
+  requests: readonly HelpRequest[],
+  viewer: BoardViewer,
+  since: number,
+): HelpNews[] {
+  return requests
+    .flatMap((request) =>
+      request.events
+        .filter((event) => event.at > since && concerns(viewer, request, event))
+        .sort((a, b) => WEIGHTIEST_FIRST.indexOf(a.kind) - WEIGHTIEST_FIRST.indexOf(b.kind))
+        .slice(0, 1)
+        .map((event) => ({ request, event })),
+    )
+    .sort((a, b) => b.event.at - a.event.at);
+}
+
+/** The mark to keep after a look. It is the server's time, so a wrong clock on the phone hides nothing. */
+export function latestHelpEventAt(requests: readonly HelpRequest[]): number {
+  return Math.max(0, ...requests.flatMap(({ events }) => events.map(({ at }) => at)));
+}
+
+/** The news that earns a notice on the phone: a request that needs a helper, or a claim. */
+export function helpNoticesSince(
+  requests: readonly HelpRequest[],
+  viewer: BoardViewer,
+  since: number,
+): HelpNews[] {
+  const kinds = viewer.isOwner ? ['claimed', 'finished', 'released'] : ['asked', 'reopened', 'withdrawn'];
+  return helpNewsSince(requests, viewer, since).filter(({ event }) => kinds.includes(event.kind));
+}
