@@ -1,3 +1,13 @@
 import type { AnyKind } from '../records';
+import { wellnessKind } from './entry';
+import { dailyScoreKind } from './score';
 
-export const wellnessKinds: readonly AnyKind[] = [];
+export * from './checkIn';
+export * from './entry';
+export * from './score';
+export * from './trends';
+export { parseTypedNumber } from './typedNumber';
+export * from './wearables';
+export * from './weight';
+
+export const wellnessKinds: readonly AnyKind[] = [wellnessKind, dailyScoreKind];
