@@ -1,3 +1,6 @@
-import type { AnyKind } from '../records';
-
-export const medicineKinds: readonly AnyKind[] = [];
+export * from './clockTime';
+export * from './doses';
+export * from './editing';
+export * from './kinds';
+export * from './marks';
+export * from './schedule';
