@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './apiError';
 export * from './calendar';
 export * from './circle';
+export * from './emergency';
 export * from './labels';
 export * from './media';
 export * from './medicines';

@@ -1,0 +1,7 @@
+import { buildSettings } from '../device/settings';
+import { checkedAddress } from './address';
+
+/** Our backend, which also serves the website. */
+export function serverAddress(): string {
+  return checkedAddress(buildSettings.serverAddress);
+}

@@ -1,0 +1,1 @@
+export type CircleRoutes = Record<never, undefined>;

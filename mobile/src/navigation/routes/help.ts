@@ -1,0 +1,1 @@
+export type HelpRoutes = Record<never, undefined>;

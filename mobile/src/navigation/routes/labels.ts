@@ -1,0 +1,1 @@
+export type LabelsRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type MedicinesRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type PharmacyRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type SafetyRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type WellnessRoutes = Record<never, undefined>;

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function HomeMedicinesTile(): ReactNode {
+  return null;
+}

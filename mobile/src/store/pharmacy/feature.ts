@@ -1,0 +1,5 @@
+import type { StoreFeature } from '../types';
+
+export const pharmacyReducers = {};
+
+export const pharmacyFeature: StoreFeature = {};

@@ -1,0 +1,23 @@
+import type { Standing } from '@home-safety/domain';
+import type { RootState } from '../types';
+
+export interface PlanStatus {
+  isActive(): boolean;
+}
+
+export function planStatusOf(standing: Standing | null): PlanStatus {
+  return { isActive: () => standing?.planActive ?? false };
+}
+
+export function selectUser(state: RootState): Standing['user'] | null {
+  return state.session.standing?.user ?? null;
+}
+
+export function selectIsSignedIn({ session }: RootState): boolean {
+  return !session.ended && planStatusOf(session.standing).isActive();
+}
+
+/** False for a helper whom someone else's plan covers: they get the circle screens only. */
+export function selectHasOwnPlan(state: RootState): boolean {
+  return state.session.standing?.ownPlanActive ?? false;
+}

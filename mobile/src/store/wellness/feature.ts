@@ -1,0 +1,5 @@
+import type { StoreFeature } from '../types';
+
+export const wellnessReducers = {};
+
+export const wellnessFeature: StoreFeature = {};
