@@ -1,0 +1,1 @@
+export const remindersStrings = {} as const;

@@ -1,0 +1,4 @@
+export * from './announce';
+export * from './listWords';
+export * from './timeWords';
+export * from './useNow';
