@@ -7,3 +7,4 @@ export * from './kinds';
 export * from './overview';
 export * from './plan';
 export * from './rooms';
+export * from './summary';
