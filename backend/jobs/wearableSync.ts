@@ -1,0 +1,3 @@
+import type { RecurringJob } from './job';
+
+export const wearableJobs: RecurringJob[] = [];

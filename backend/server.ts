@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import dotenv from 'dotenv';
+import { productionSettings } from './settings';
+import { startServer } from './start';
+
+dotenv.config({ quiet: true });
+
+try {
+  const server = await startServer(productionSettings(process.env, (path) => readFileSync(path, 'utf8')));
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  console.log(`Ready: ${server.url}`);
+  await stopSignal;
+  await server.close();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}

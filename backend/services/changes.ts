@@ -1,0 +1,48 @@
+import type { PullReply, SyncedRecord } from '@home-safety/domain';
+import { batchedReader, collectionOf } from '../models/database';
+import { RevisionCounter } from '../models/RevisionCounter';
+import { StoredRecord } from '../models/StoredRecord';
+import { currentEpoch, formatCursor, parseCursor } from './cursors';
+
+export const PAGE_RECORDS = 500;
+export const PAGE_BYTES = 1_000_000;
+
+const readCounter = batchedReader(RevisionCounter, ['revision']);
+
+/** The next page of an owner's records in revision order, of one kind or of all. */
+export async function pullChanges(
+  owner: string,
+  since: string | undefined,
+  kind?: string,
+): Promise<PullReply> {
+  const given = since ? parseCursor(since) : undefined;
+  const [epoch, counter] = await Promise.all([currentEpoch(), readCounter(owner)]);
+  const latest = counter?.revision ?? 0;
+  const restored = given !== undefined && (given.epoch !== epoch || given.revision > latest);
+  const after = given && !restored ? given.revision : 0;
+  const { records, stoppedAt } =
+    after < latest ? await readPage(owner, kind, after, latest) : { records: [] };
+  const cursor = formatCursor({ epoch, revision: stoppedAt ?? latest });
+  return { records, cursor, more: stoppedAt !== undefined, restored };
+}
+
+async function readPage(
+  owner: string,
+  kind: string | undefined,
+  after: number,
+  latest: number,
+): Promise<{ records: PullReply['records']; stoppedAt?: number }> {
+  const docs = collectionOf(StoredRecord).find(
+    { owner, revision: { $gt: after, $lte: latest }, ...(kind && { kind }) },
+    { sort: { revision: 1 }, limit: PAGE_RECORDS + 1, batchSize: 128, projection: { _id: 0, owner: 0 } },
+  );
+  const records: PullReply['records'] = [];
+  let bytes = 0;
+  for await (const doc of docs) {
+    bytes += Buffer.byteLength(doc.json);
+    const full = records.length === PAGE_RECORDS || (records.length > 0 && bytes > PAGE_BYTES);
+    if (full) return { records, stoppedAt: doc.revision - 1 };
+    records.push({ kind: doc.kind, ...(JSON.parse(doc.json) as SyncedRecord) });
+  }
+  return { records };
+}

@@ -1,0 +1,3 @@
+import type { AccountHooks } from './accountHooks';
+
+export const wearableHooks: AccountHooks = {};
