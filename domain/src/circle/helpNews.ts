@@ -22,7 +22,7 @@ const WEIGHTIEST_FIRST: HelpEvent['kind'][] = [
 ];
 
 function concerns(viewer: BoardViewer, request: HelpRequest, event: HelpEvent): boolean {
-  if (event.byId === viewer.userId) return false;
+  if (event.byId === viewer.userId || event.at < (request.closedAt ?? 0)) return false;
   if (event.kind === 'released' && request.status !== 'open') return false;
   if (viewer.isOwner || request.claim?.userId === viewer.userId) return true;
   if (event.kind === 'noted') {

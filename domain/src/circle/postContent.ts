@@ -1,23 +1,13 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '../calendar';
+import { readingsSchema } from '../wellness';
 import { photoKeySchema, typedText } from './shared';
 
-const reading = z.number().min(0).max(100_000).nullable();
 const count = z.int().min(0).max(100_000);
 
 /** A post is a snapshot of exactly its preview: nothing here points back at the member's records. */
 export const postContentSchema = z.discriminatedUnion('type', [
-  z.strictObject({
-    type: z.literal('checkin'),
-    day: daySchema,
-    mood: z.int().min(1).max(5).nullable(),
-    steps: reading,
-    sleepMinutes: reading,
-    weightKg: reading,
-    systolic: reading,
-    diastolic: reading,
-    note: typedText(280).nullable(),
-  }),
+  z.strictObject({ type: z.literal('checkin'), day: daySchema, readings: readingsSchema }),
   z.strictObject({ type: z.literal('photo'), photoKey: photoKeySchema }),
   z.strictObject({
     type: z.literal('safety_summary'),

@@ -1,0 +1,44 @@
+import { type Circle, type HelpRequest, sameValue } from '@home-safety/domain';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { circleForgotten } from './actions';
+
+export interface CircleCopy extends Circle {
+  requests: HelpRequest[];
+}
+
+interface CopiesState {
+  byId: Record<string, CircleCopy>;
+}
+
+const initialState: CopiesState = { byId: {} };
+
+/** Keeps the objects that have not changed, so that a refresh neither redraws nor rewrites them. */
+function reusing<Item extends { id: string }>(before: Item[], after: Item[]): Item[] {
+  if (sameValue(before, after)) return before;
+  return after.map((item) => before.find((old) => old.id === item.id && sameValue(old, item)) ?? item);
+}
+
+/** The last copy of each circle, for reading offline. The server owns what is in it. */
+export const copiesSlice = createSlice({
+  name: 'circleCopies',
+  initialState,
+  reducers: {
+    copyReceived(state, { payload }: PayloadAction<Partial<CircleCopy> & { id: string }>) {
+      const before = original(state.byId)?.[payload.id];
+      const { id, ownerName, paused = false, people = [], requests = [] } = { ...before, ...payload };
+      if (ownerName === undefined) return;
+      const copy = {
+        id,
+        ownerName,
+        paused,
+        people: reusing(before?.people ?? [], people),
+        requests: reusing(before?.requests ?? [], requests),
+      };
+      if (!sameValue(before, copy)) state.byId[id] = copy;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(circleForgotten, (state, { payload }) => void delete state.byId[payload]),
+});
+
+export const { copyReceived } = copiesSlice.actions;
