@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
 
-export const accountIdSchema = z.string().regex(/^[0-9a-f]{24}$/, 'That is not a circle we know.');
+export const accountIdSchema = z.uuid('That is not a circle we know.');
 
 /** Made on the phone, so that sending twice stores once. */
 export const phoneMadeIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{7,63}$/);
