@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import App from './App';
+import { reportError, startCrashReports } from './src/device/crashReports';
+import { buildSettings } from './src/device/settings';
+
+startCrashReports(buildSettings.sentryDsn);
+SplashScreen.preventAutoHideAsync().catch(reportError);
+registerRootComponent(App);
