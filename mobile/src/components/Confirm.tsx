@@ -13,7 +13,8 @@ export interface Question {
   message?: string;
   /** Names the action: "Remove Sam", not "OK". */
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null makes it a message with one button. */
+  cancelLabel?: string | null;
   danger?: boolean;
 }
 
@@ -86,7 +87,9 @@ function Dialog({
             label={confirmLabel}
             onPress={() => onAnswer(true)}
           />
-          <Button variant="outline" label={cancelLabel} onPress={() => onAnswer(false)} />
+          {cancelLabel !== null && (
+            <Button variant="outline" label={cancelLabel} onPress={() => onAnswer(false)} />
+          )}
         </Card>
       </ScrollView>
     </Modal>

@@ -66,7 +66,11 @@ export const TrendChart = memo(function TrendChart(props: TrendChartProps): Reac
               </Text>
             ))}
           </View>
-          <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          <View
+            testID="chart-plot"
+            style={styles.plot}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          >
             {[0, 1, 2].map((rule) => (
               <View key={rule} style={styles.rule} />
             ))}
