@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+export interface Look {
+  dark: boolean;
+  /** 200% system text with the boost, on a phone 320 pt wide. */
+  large: boolean;
+}
+
+export const LOOKS: Look[] = [
+  { dark: false, large: false },
+  { dark: true, large: false },
+  { dark: true, large: true },
+  { dark: false, large: true },
+];
+
+const BOOST = 1.25;
+
+export const nameOfLook = ({ dark, large }: Look): string => `${dark ? 'dark' : 'light'}, ${large ? '200% with boost' : '100%'}`;
+
+export const viewportOf = ({ large }: Look) => (large ? { width: 320, height: 640 } : { width: 390, height: 844 });
+
+/** The web build reads the system's text scale from the root font size. The boost multiplies that scale. */
+export const rootFontSizeOf = ({ large }: Look): string => (large ? `${16 * 2 * BOOST}px` : '');
+
+export async function wear(page: Page, look: Look): Promise<void> {
+  await page.emulateMedia({ colorScheme: look.dark ? 'dark' : 'light' });
+  await page.setViewportSize(viewportOf(look));
+  await page.evaluate(async (fontSize) => {
+    document.documentElement.style.fontSize = fontSize;
+    window.dispatchEvent(new Event('resize'));
+    await window.screenAudit.settle();
+  }, rootFontSizeOf(look));
+}
