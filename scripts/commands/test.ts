@@ -11,7 +11,15 @@ const TYPED = ['domain', 'backend', 'mobile', 'website', 'scripts', 'bench'];
 const bundleFor = (platform: string): Invocation => ({
   folder: 'mobile',
   // Hermes's compiler does not run on every machine, and the bundle is what finds web-only imports.
-  command: ['expo', 'export', '--platform', platform, '--no-bytecode', '--output-dir', `../.cache/${platform}`],
+  command: [
+    'expo',
+    'export',
+    '--platform',
+    platform,
+    '--no-bytecode',
+    '--output-dir',
+    `../.cache/${platform}`,
+  ],
 });
 
 /** Each keeps about one core busy. The longest come first, so that the cores finish together. */

@@ -15,7 +15,11 @@ export interface Invocation {
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs to the end and keeps the output, so that tools running side by side do not interleave. */
-export async function runTool({ command, folder = '', env }: Invocation): Promise<{ ok: boolean; output: string }> {
+export async function runTool({
+  command,
+  folder = '',
+  env,
+}: Invocation): Promise<{ ok: boolean; output: string }> {
   const [program, ...args] = command;
   const child = spawn(path.join(ROOT, 'node_modules', '.bin', program), args, {
     cwd: path.join(ROOT, folder),

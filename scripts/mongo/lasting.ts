@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, realpath, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, realpath } from 'node:fs/promises';
 import path from 'node:path';
+import { readJson, writeJson } from '../lib/jsonFile';
 import { freePort } from '../lib/ports';
 import { Problem } from '../lib/problem';
 import { until } from '../lib/until';
@@ -32,7 +32,8 @@ export async function startLastingMongo(place: string): Promise<{ uri: string; s
 }
 
 async function adoptOrSpawn(folder: string): Promise<{ port: number; mongod: Mongod }> {
-  const note = await readNote(folder);
+  const noteFile = path.join(folder, 'server.json');
+  const note = await readJson<Note>(noteFile);
   if (note && note.series !== MONGODB_SERIES) {
     throw new Problem(
       `The data in ${folder} was written by MongoDB ${note.series}, which ${MONGODB_SERIES} cannot open. ` +
@@ -46,7 +47,7 @@ async function adoptOrSpawn(folder: string): Promise<{ port: number; mongod: Mon
   const binary = await findMongod();
   // The port is noted first, so that a run killed during start-up still leaves it for the next.
   const port = await freePort(note?.port).catch(() => freePort());
-  await writeNote(folder, { series: MONGODB_SERIES, port });
+  await writeJson(noteFile, { series: MONGODB_SERIES, port });
   return { port, mongod: await spawnMongod({ binary, folder, port, cacheGb: 0.5, detached: true }) };
 }
 
@@ -59,18 +60,4 @@ function adopted(folder: string, pid: number): Mongod {
       await until('MongoDB to stop', async () => (await readFile(lock, 'utf8')) === '');
     },
   };
-}
-
-const noteFile = (folder: string): string => path.join(folder, 'server.json');
-
-async function readNote(folder: string): Promise<Note | undefined> {
-  return existsSync(noteFile(folder))
-    ? (JSON.parse(await readFile(noteFile(folder), 'utf8')) as Note)
-    : undefined;
-}
-
-async function writeNote(folder: string, note: Note): Promise<void> {
-  const draft = `${noteFile(folder)}.new`;
-  await writeFile(draft, JSON.stringify(note));
-  await rename(draft, noteFile(folder));
 }

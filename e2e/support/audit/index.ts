@@ -23,7 +23,9 @@ async function axeFaults(page: Page): Promise<string[]> {
     .disableRules(['color-contrast', 'target-size'])
     .analyze();
   return violations.flatMap(({ id, help, nodes }) =>
-    nodes.map((node) => `axe ${id}: ${help}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+    nodes.map(
+      (node) => `axe ${id}: ${help}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+    ),
   );
 }
 

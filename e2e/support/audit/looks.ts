@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { BOOST } from '../../../mobile/src/theme/typeScale';
 
 export interface Look {
   dark: boolean;
@@ -13,11 +14,11 @@ export const LOOKS: Look[] = [
   { dark: false, large: true },
 ];
 
-const BOOST = 1.25;
+export const nameOfLook = ({ dark, large }: Look): string =>
+  `${dark ? 'dark' : 'light'}, ${large ? '200% with boost' : '100%'}`;
 
-export const nameOfLook = ({ dark, large }: Look): string => `${dark ? 'dark' : 'light'}, ${large ? '200% with boost' : '100%'}`;
-
-export const viewportOf = ({ large }: Look) => (large ? { width: 320, height: 640 } : { width: 390, height: 844 });
+export const viewportOf = ({ large }: Look) =>
+  large ? { width: 320, height: 640 } : { width: 390, height: 844 };
 
 /** The web build reads the system's text scale from the root font size. The boost multiplies that scale. */
 export const rootFontSizeOf = ({ large }: Look): string => (large ? `${16 * 2 * BOOST}px` : '');
@@ -27,7 +28,6 @@ export async function wear(page: Page, look: Look): Promise<void> {
   await page.setViewportSize(viewportOf(look));
   await page.evaluate(async (fontSize) => {
     document.documentElement.style.fontSize = fontSize;
-    window.dispatchEvent(new Event('resize'));
     await window.screenAudit.settle();
   }, rootFontSizeOf(look));
 }

@@ -19,18 +19,26 @@ const FAULTS = [
   [`<button style="${BUTTON}; min-height: 44px">Short</button>`, 'target size: "Short"'],
   [`<button style="${BUTTON}" tabindex="-1">Skipped</button>`, 'keyboard: Tab does not reach "Skipped"'],
   ['<div style="cursor: pointer">Plain</div>', 'keyboard: "Plain" can be tapped but has no role'],
-  ['<p style="width: 90px; overflow: hidden; white-space: nowrap">Take one at night</p>', 'clipped: "Take one'],
+  [
+    '<p style="width: 90px; overflow: hidden; white-space: nowrap">Take one at night</p>',
+    'clipped: "Take one',
+  ],
   ['<p style="width: 90px; height: 24px; overflow: hidden">Take one at night</p>', 'clipped: "Take one'],
   ['<p style="width: 60px; overflow-wrap: anywhere">Medicines</p>', 'broken word: "Medicines"'],
   ['<div style="width: 500px; height: 9px"></div>', 'sideways scroll'],
-  ['<div tabindex="0" style="height: 60px; overflow: auto"><p style="height: 900px">Long</p></div>', 'no room'],
+  [
+    '<div tabindex="0" style="height: 60px; overflow: auto"><p style="height: 900px">Long</p></div>',
+    'no room',
+  ],
   [`<button style="${BUTTON}"></button>`, 'axe button-name'],
 ];
 
 test.use({ viewport: { width: 320, height: 640 } });
 
 async function audit(page, body) {
-  await page.setContent(`<!doctype html><html lang="en"><title>Sample</title><body style="font: 20px sans-serif">${body}`);
+  await page.setContent(
+    `<!doctype html><html lang="en"><title>Sample</title><body style="font: 20px sans-serif">${body}`,
+  );
   await page.evaluate(IN_PAGE_AUDIT);
   return faultsOf(page);
 }

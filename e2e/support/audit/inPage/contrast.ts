@@ -35,7 +35,8 @@ function painted(element: Element, ink: Color): Color {
 function over(top: Color, under: Color): Color {
   const through = under[3] * (1 - top[3]);
   const alpha = top[3] + through;
-  const mix = (channel: 0 | 1 | 2): number => (top[channel] * top[3] + under[channel] * through) / (alpha || 1);
+  const mix = (channel: 0 | 1 | 2): number =>
+    (top[channel] * top[3] + under[channel] * through) / (alpha || 1);
   return [mix(0), mix(1), mix(2), alpha];
 }
 
@@ -45,6 +46,7 @@ function parse(css: string): Color {
 }
 
 function luminance([red, green, blue]: Color): number {
-  const linear = (value: number): number => (value <= 10.31 ? value / 255 / 12.92 : ((value / 255 + 0.055) / 1.055) ** 2.4);
+  const linear = (value: number): number =>
+    value <= 10.31 ? value / 255 / 12.92 : ((value / 255 + 0.055) / 1.055) ** 2.4;
   return 0.2126 * linear(red) + 0.7152 * linear(green) + 0.0722 * linear(blue);
 }

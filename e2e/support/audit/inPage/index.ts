@@ -33,7 +33,12 @@ const tools = {
     await document.fonts.ready;
     let calmFrames = 0;
     const observer = new MutationObserver(() => (calmFrames = 0));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
     for (let frame = 0; frame < 90 && calmFrames < 4; frame++) {
       await new Promise(requestAnimationFrame);
       calmFrames = document.getAnimations().some(willEnd) ? 0 : calmFrames + 1;
@@ -43,7 +48,10 @@ const tools = {
 };
 
 const willEnd = (animation: Animation): boolean =>
-  animation.playState === 'running' && animation.effect?.getComputedTiming().endTime !== Infinity;
+  animation.playState === 'running' &&
+  animation.effect?.getComputedTiming().endTime !== Infinity &&
+  // The double-tap guard's timer is an animation of nothing.
+  (animation.effect as KeyframeEffect).getKeyframes().length > 0;
 
 declare global {
   interface Window {

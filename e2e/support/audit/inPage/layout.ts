@@ -32,14 +32,18 @@ const looksTappable = (element: Element): boolean => getComputedStyle(element).c
 
 /** The radios of one group may share a stop. */
 function isTabStop(control: HTMLElement): boolean {
-  return control.tabIndex >= 0 || Boolean(control.closest('[role=radiogroup]')?.querySelector('[tabindex="0"]'));
+  return (
+    control.tabIndex >= 0 || Boolean(control.closest('[role=radiogroup]')?.querySelector('[tabindex="0"]'))
+  );
 }
 
 export function sidewaysScroll(root: Element): string[] {
   const page = document.documentElement;
   const panes = [...root.querySelectorAll(':not(input, textarea, select)')];
   return [page, ...panes]
-    .filter((pane) => pane.scrollWidth > pane.clientWidth + 1 && (pane === page || scrolls(pane, 'overflowX')))
+    .filter(
+      (pane) => pane.scrollWidth > pane.clientWidth + 1 && (pane === page || scrolls(pane, 'overflowX')),
+    )
     .map((pane) => `sideways scroll: ${nameOf(pane)} is ${pane.scrollWidth - pane.clientWidth} pt too wide`);
 }
 

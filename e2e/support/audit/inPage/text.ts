@@ -1,4 +1,14 @@
-import { ancestry, CONTROLS, FIELDS, fontSizeOf, nameOf, scrolls, shown, type TextRun, wordsOf } from './view';
+import {
+  ancestry,
+  CONTROLS,
+  FIELDS,
+  fontSizeOf,
+  nameOf,
+  scrolls,
+  shown,
+  type TextRun,
+  wordsOf,
+} from './view';
 
 const SMALLEST_TEXT = 20;
 /** What the gutters and a card's padding take from the screen's width. */

@@ -8,11 +8,17 @@ export interface TextRun {
 }
 
 const CONTROL_ROLES = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab', 'menuitem', 'slider'];
-export const CONTROLS = ['a[href], button, input, select, textarea, summary', ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join();
+export const CONTROLS = [
+  'a[href], button, input, select, textarea, summary',
+  ...CONTROL_ROLES.map((role) => `[role=${role}]`),
+].join();
 export const FIELDS = 'input:not([type=checkbox], [type=radio], [type=file]), select, textarea';
 
 export function isShown(element: Element): boolean {
-  return element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) && !isForScreenReaders(element);
+  return (
+    element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+    !isForScreenReaders(element)
+  );
 }
 
 function isForScreenReaders(element: Element): boolean {
@@ -22,7 +28,8 @@ function isForScreenReaders(element: Element): boolean {
   });
 }
 
-export const isDisabled = (element: Element): boolean => element.closest(':disabled, [aria-disabled=true]') !== null;
+export const isDisabled = (element: Element): boolean =>
+  element.closest(':disabled, [aria-disabled=true]') !== null;
 
 /** The element, then each of its parents. */
 export function ancestry(element: Element): Element[] {
@@ -34,7 +41,8 @@ export function shown(root: ParentNode, selector: string): HTMLElement[] {
 }
 
 /** An open dialog, or else the whole page. */
-export const frontLayer = (): HTMLElement => shown(document, '[aria-modal=true], dialog[open]').at(-1) ?? document.body;
+export const frontLayer = (): HTMLElement =>
+  shown(document, '[aria-modal=true], dialog[open]').at(-1) ?? document.body;
 
 export function textRuns(root: Element): TextRun[] {
   const runs: TextRun[] = [];
