@@ -31,7 +31,8 @@ export async function buildIfStale(build: WebBuild): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
-  await Promise.all([APP, WEBSITE].map(buildIfStale));
+  const hasPage = existsSync(path.join(ROOT, WEBSITE.folder, 'index.html'));
+  await Promise.all((hasPage ? [APP, WEBSITE] : [APP]).map(buildIfStale));
 }
 
 /** By content, since a checkout or a rebase changes file times without changing files. */

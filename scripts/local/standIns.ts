@@ -5,7 +5,7 @@ import express from 'express';
 import type { Settings } from '../../backend/settings';
 import { readWearableSettings } from '../../backend/wearables/settings';
 import { createOpenFdaStandIn } from '../../e2e/stand-ins/openFda';
-import { createWearableStandIns, wearableStandInEnv } from '../../e2e/stand-ins/wearables';
+import { wearableStandIns, wearableStandInSettings } from '../../e2e/stand-ins/wearables';
 import { LOOPBACK } from '../lib/ports';
 import { Problem } from '../lib/problem';
 import type { Cleanup } from '../lib/cleanup';
@@ -20,13 +20,13 @@ export async function startStandIns(
   }
   const listener = express()
     .use('/openfda', createOpenFdaStandIn({ labelsFile }))
-    .use('/wearables', createWearableStandIns())
+    .use('/wearables', wearableStandIns().app)
     .listen(0, LOOPBACK);
   await once(listener, 'listening');
   cleanup.add(() => listener.close().closeAllConnections());
   const url = `http://${LOOPBACK}:${(listener.address() as AddressInfo).port}`;
   return {
     labelsUrl: `${url}/openfda`,
-    wearables: readWearableSettings(wearableStandInEnv(`${url}/wearables`)),
+    wearables: readWearableSettings(wearableStandInSettings(`${url}/wearables`)),
   };
 }
