@@ -13,7 +13,8 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
   return (error: unknown, _req, res, _next) => {
     const refusal = refusalFor(error);
-    if (refusal.status >= 500) log.error({ err: error }, 'request failed');
+    // A caller who hangs up during a download is not a fault.
+    if (refusal.status >= 500 && !res.destroyed) log.error({ err: error }, 'request failed');
     if (res.headersSent) res.destroy();
     else res.status(refusal.status).type('json').json(refusal.body);
   };

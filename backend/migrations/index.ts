@@ -4,6 +4,7 @@ import mongoose from 'mongoose';
 import { MongoDBStorage, Umzug } from 'umzug';
 import { database, isDuplicateKey } from '../models/database';
 import { DATABASE_INFO_ID, DatabaseInfo } from '../models/DatabaseInfo';
+import { photoFiles } from '../models/Photo';
 import { firstFormat } from './001-first-format';
 
 /** Each raises the stored format by one, and must be safe to run twice. */
@@ -29,6 +30,7 @@ export function migrate(whileLocked?: () => Promise<void>): Promise<void> {
         await model.createIndexes();
       }),
     );
+    await photoFiles.createIndexes();
     await whileLocked?.();
   });
 }

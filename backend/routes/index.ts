@@ -4,6 +4,7 @@ import { currentEpoch } from '../services/cursors';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { circleRoutes } from './circle';
+import { mediaRoutes } from './media';
 import { openApiDocument } from './openApi';
 import { recordRoutes } from './records';
 import { defineRoute, type Route } from './route';
@@ -15,6 +16,7 @@ let document: object | undefined;
 export const routes: readonly Route[] = [
   ...circleRoutes,
   ...recordRoutes,
+  ...mediaRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...wearableRoutes,

@@ -1,8 +1,9 @@
 import { fieldMessages } from '@home-safety/domain';
-import express, { type Request, type RequestHandler, type Response } from 'express';
+import express, { type RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { limiterFor, type RateLimit, WRITE_LIMIT } from '../middleware/rateLimits';
+import { run } from '../middleware/run';
 import { authorize } from '../services/access';
 import { Refusal } from '../services/refusal';
 import type { Route } from './route';
@@ -39,13 +40,6 @@ export function handlerFor(route: Route, context: Context): RequestHandler {
     const reply = await route.handle({ ...input, viewer, grant, now, context, req, res });
     if (!res.headersSent) res.json(reply ?? {});
   };
-}
-
-/** Runs a piece of Express middleware as one step of a handler. */
-export function run(middleware: RequestHandler, req: Request, res: Response): Promise<void> {
-  return new Promise((resolve, reject) => {
-    void middleware(req, res, (error?: unknown) => (error ? reject(error as Error) : resolve()));
-  });
 }
 
 const NOT_UNDERSTOOD = "Something in that request isn't right. Please check it and try again.";

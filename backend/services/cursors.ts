@@ -15,7 +15,7 @@ const readInfo = batchedReader(DatabaseInfo, ['epoch']);
 
 export async function currentEpoch(): Promise<string> {
   const info = await readInfo(DATABASE_INFO_ID);
-  if (!info) throw new Error('The database has not been migrated.');
+  if (!info) throw new Error('This database is empty. Check its name, or start the server on it once.');
   return info.epoch;
 }
 

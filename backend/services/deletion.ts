@@ -4,6 +4,7 @@ import { Account } from '../models/Account';
 import { inTransaction } from '../models/database';
 import { PlanCode } from '../models/PlanCode';
 import { forEachFeature } from './featureHooks';
+import { erasePhotos } from './photos';
 import { eraseRecords } from './records';
 import { recordRevocation } from './revocations';
 
@@ -51,6 +52,7 @@ export async function eraseDueAccounts(now: number): Promise<number> {
     if (!(await Account.findOneAndUpdate({ _id: userId, ...due }, { erasing: true }))) continue;
     await forEachFeature((hooks) => hooks.onErase?.(userId));
     await eraseRecords(userId);
+    await erasePhotos(userId);
     await PlanCode.deleteMany({ usedBy: userId });
     await Account.deleteOne({ _id: userId });
     erased += 1;

@@ -3,6 +3,7 @@ import { DATABASE_INFO_ID, DatabaseInfo } from '../models/DatabaseInfo';
 import { newEpoch } from './cursors';
 import { cancelDeletion, eraseDueAccounts, lockAccount } from './deletion';
 import { forEachFeature } from './featureHooks';
+import { dropRemovedPhotos } from './photos';
 import { revokedAt } from './revocations';
 
 /**
@@ -13,6 +14,7 @@ export async function finishRestore(now: number): Promise<void> {
   await DatabaseInfo.updateOne({ _id: DATABASE_INFO_ID }, { epoch: newEpoch() });
   for await (const account of Account.find().lean().cursor()) await reapplyRevocations(account, now);
   await forEachFeature((hooks) => hooks.afterRestore?.(now));
+  await dropRemovedPhotos();
   await eraseDueAccounts(now);
 }
 
