@@ -1,5 +1,8 @@
+import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
-import { BOOST } from '../../../mobile/src/theme/typeScale';
+
+// The app's package is CommonJS, whose names Playwright cannot import.
+const { BOOST } = createRequire(import.meta.url)('../../../mobile/src/theme/typeScale');
 
 export interface Look {
   dark: boolean;
