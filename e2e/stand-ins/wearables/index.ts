@@ -1,0 +1,5 @@
+import express, { type Express } from 'express';
+
+export const wearableStandIns: () => { app: Express } = () => ({ app: express() });
+
+export const wearableStandInSettings: (url: string) => Record<string, string> = () => ({});
