@@ -20,9 +20,9 @@ const CAPITALS_WARNING = /WARNINGS?:?(?: [A-Z][A-Z,;/&-]+(?= |$))+/g;
 const UNMARKED_SENTENCE =
   /[a-z)] (?=(?:If|The|These|This|There|Do not|Tell|Call|Ask|Talk|Take|Stop|Keep|Get|Know|You|Your|Some|Especially|Before) [a-z])/g;
 const LOST_LIST = /(?:\bif you:?|\bif:?|\band:) (?:you )?(?:are|have|take|[a-z ]+ applies) [^.•\n]+/g;
-const LOST_ITEM = /(\S+) (?=(?:you (?:are|have)|are|have|take|plan to) )/g;
+const LOST_ITEM = / (?=(?:you (?:are|have)|are|have|take|plan to) )/g;
 const LEADS_ON =
-  /,$|^(?:you|they|who|which|that|and|or|but|and\/or|if|unless|when|while|until|because|before|after|as|to|not|never|ever|also|now|may|might|can|should|must|will|do|how|what|whether|sure|think|know|time|medicines?|drugs?|symptoms)$/i;
+  /,$|\b(?:your|these|those|what) \w+$|\b(?:you|they|who|which|that|and|or|but|and\/or|if|unless|when|while|until|because|before|after|as|to|not|never|ever|also|now|may|might|can|should|must|will|do|how|what|whether|sure|think|know|time|medicines?|drugs?|symptoms)$/i;
 const CROSS_REFERENCE = /\b(?:see|section|sections|table|figure|called|and|to|of|in)\W*$/i;
 
 /** In order of position. Text inside brackets or quotation marks is never broken. */
@@ -66,8 +66,8 @@ export function findBreaks(text: string): TextBreak[] {
 // before it cannot lead to, so "unless you have a heart valve" stays whole. No bullet is added.
 function lostListItems(text: string): number[] {
   return [...text.matchAll(LOST_LIST)].flatMap(({ index, 0: list }) => {
-    const items = [...list.matchAll(LOST_ITEM)].filter(({ 1: before = '' }) => !LEADS_ON.test(before));
-    return items.map((item) => index + item.index + item[0].length);
+    const gaps = [...list.matchAll(LOST_ITEM)].map((gap) => gap.index);
+    return gaps.filter((gap) => !LEADS_ON.test(list.slice(0, gap).slice(-30))).map((gap) => index + gap + 1);
   });
 }
 
