@@ -3,7 +3,7 @@ import { labelsKind } from './kind';
 
 export * from './choices';
 export * from './kind';
-export { nameKey } from './names';
+export { nameKey, readableName } from './names';
 export * from './passages';
 export { type LabelProduct, type LabelUpdate, labelUpdate, readProduct } from './product';
 export { quoteLabel } from './quote';

@@ -1,4 +1,5 @@
 import { findBreaks, isEnclosed, type TextBreak } from './breaks';
+import type { LabelTopic } from './topics';
 
 /** A paragraph, list item or question. Its first `bold` characters are the label's own heading or lead-in. */
 export interface Passage {
@@ -11,6 +12,10 @@ export interface Passage {
 const PARAGRAPH_LENGTH = 220;
 /** Flattened tables can run for thousands of characters without a full stop. */
 export const MAX_PASSAGE_LENGTH = 900;
+
+const OPENING_LENGTH = 160;
+const OPENING_SEARCHED = 4000;
+const SHORT_TOPIC = 400;
 
 const SENTENCE_END = /[.!?]["”)]?(?: ?\( ?\d[\d., ]*\))? (?=["“]?[A-Z])/g;
 const ABBREVIATION = /\b(?:e\.g|i\.e|vs|Dr|St|No|Inc|Co|Ltd|Fig|approx|[A-Z]|^\d{1,2})$/;
@@ -51,6 +56,17 @@ export function passagesWithin(passages: readonly Passage[], length: number): nu
     return total >= length && passage.style !== 'question' && !passage.text.endsWith(':');
   });
   return last === -1 ? passages.length : last + 1;
+}
+
+/** What a medicine's own screen shows of a topic. A patient guide opens at its first question. */
+export function openingOf({ name, texts }: LabelTopic): { passages: Passage[]; isWhole: boolean } {
+  const text = texts.join('\n');
+  const passages = toPassages(text.slice(0, OPENING_SEARCHED));
+  if (text.length <= SHORT_TOPIC && name !== 'patientGuide') return { passages, isWhole: true };
+  const parts = toParts(passages);
+  const part = (name === 'patientGuide' && parts.find(([first]) => first?.style === 'question')) || passages;
+  const opening = part.slice(0, passagesWithin(part, OPENING_LENGTH));
+  return { passages: opening, isWhole: opening.length === passages.length };
 }
 
 /** Splits text for a voice that takes at most `maxLength` characters at a time, between sentences if it can. */

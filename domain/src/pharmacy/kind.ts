@@ -90,7 +90,10 @@ export function keepPharmacy(
   const usual = usualPharmacy(pharmacies);
   // A pharmacy that is the usual one only because the last was removed must not lose its place to a new one.
   const pinned = usual?.usualSince === null ? makeUsualPharmacy(pharmacies, usual.id, now) : [];
-  return [editOf(pharmaciesKind, id, { set: { ...details, removed: false }, fallback: { usualSince } }), ...pinned];
+  return [
+    editOf(pharmaciesKind, id, { set: { ...details, removed: false }, fallback: { usualSince } }),
+    ...pinned,
+  ];
 }
 
 export function makeUsualPharmacy(pharmacies: readonly Pharmacy[], id: string, now: number): RecordEdit[] {

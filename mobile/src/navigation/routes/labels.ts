@@ -1,1 +1,6 @@
-export type LabelsRoutes = Record<never, undefined>;
+import type { LabelTopicName } from '@home-safety/domain';
+
+export interface LabelsRoutes {
+  FindLabel: { medicineId: string };
+  LabelTopic: { medicineId: string; topic: LabelTopicName };
+}

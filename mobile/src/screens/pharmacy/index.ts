@@ -1,3 +1,10 @@
 import type { ScreenTable } from '../../navigation/routes';
+import { PharmaciesScreen } from './PharmaciesScreen';
+import { PharmacyCallScreen } from './PharmacyCallScreen';
+import { PharmacyEditScreen } from './PharmacyEditScreen';
 
-export const pharmacyScreens: ScreenTable = {};
+export const pharmacyScreens: ScreenTable = {
+  Pharmacies: PharmaciesScreen,
+  PharmacyEdit: PharmacyEditScreen,
+  PharmacyCall: PharmacyCallScreen,
+};

@@ -1,5 +1,8 @@
+import { eraseSharedPdfs } from '../../device/printing';
 import type { StoreFeature } from '../types';
 
 export const labelsReducers = {};
 
-export const labelsFeature: StoreFeature = {};
+export const labelsFeature: StoreFeature = {
+  erase: () => async () => eraseSharedPdfs(),
+};

@@ -1,0 +1,2 @@
+/** Phones always use openFDA itself. */
+export const labelServiceOverride: string | undefined = undefined;

@@ -1,0 +1,39 @@
+import { medicineKind, pharmacyFor } from '@home-safety/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button, type ButtonProps } from '../../components';
+import { openDialer } from '../../device/dialer';
+import { t } from '../../i18n';
+import { usePharmacies } from '../../store/pharmacy';
+import { useRecord } from '../../store/records';
+import { AddPharmacyButton } from './AddPharmacyButton';
+
+interface CallPharmacyButtonProps extends Partial<Pick<ButtonProps, 'variant' | 'label'>> {
+  /** Calls this medicine's pharmacy, and keeps the medicine on the screen. */
+  medicineId?: string;
+  pharmacyId?: string | null;
+}
+
+/** One tap opens the dialer. With neither id, it calls the usual pharmacy. */
+export function CallPharmacyButton(props: CallPharmacyButtonProps): ReactElement {
+  const { medicineId, pharmacyId, variant = 'outline', label } = props;
+  const navigation = useNavigation();
+  const medicine = useRecord(medicineKind, medicineId ?? null);
+  const pharmacy = pharmacyFor(usePharmacies(), pharmacyId ?? medicine?.pharmacyId);
+  if (!pharmacy) return <AddPharmacyButton variant="outline" />;
+
+  const named = t('pharmacy.callNamed', { name: pharmacy.name });
+  return (
+    <Button
+      large
+      variant={variant}
+      icon="phone"
+      label={label ?? named}
+      name={label && !named.startsWith(label) ? `${label}: ${pharmacy.name}` : named}
+      onPress={async () => {
+        const dialed = await openDialer(pharmacy.dialUri);
+        navigation.navigate('PharmacyCall', { pharmacyId: pharmacy.id, medicineId, dialed });
+      }}
+    />
+  );
+}

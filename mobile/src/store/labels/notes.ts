@@ -1,0 +1,53 @@
+import {
+  editOf,
+  keepLabel,
+  type LabeledName,
+  type LabelNotes,
+  labelsKind,
+  labelUpdate,
+  type LabelUpdate,
+  medicineKind,
+  setIdQuery,
+} from '@home-safety/domain';
+import { fetchLabels, labelServiceProblem } from '../../api/openFda';
+import { saveRecords, selectRecord, useRecord, useShelves } from '../records';
+import { selectIsOnline } from '../sync';
+import type { AppThunk } from '../types';
+import type { LookupProblem } from './useLookup';
+
+/** Reads the label from this phone's storage the first time that it is needed. */
+export function useLabelNotes(setId: string): LabelNotes | 'loading' | 'missing' {
+  const isRead = useShelves(labelsKind, [labelsKind.shelfOf(setId)]);
+  const label = useRecord(labelsKind, setId);
+  return label?.notes ?? (isRead ? 'missing' : 'loading');
+}
+
+export function saveLabel(notes: LabelNotes): AppThunk<Promise<boolean>> {
+  return saveRecords(() => keepLabel(notes));
+}
+
+/** Attaches or removes a label. Does nothing if the medicine no longer has the name that was looked up. */
+export function setMedicineLabel(medicineId: string, identity: LabeledName): AppThunk<Promise<boolean>> {
+  return saveRecords((state) =>
+    selectRecord(state, medicineKind, medicineId)?.identity.name === identity.name
+      ? [editOf(medicineKind, medicineId, { set: { identity } })]
+      : [],
+  );
+}
+
+export type RefreshResult = { outcome: LabelUpdate['outcome'] } | { problem: LookupProblem };
+
+/** Resolves null when the newer label could not be stored, which the app reports by itself. */
+export function refreshLabel(setId: string): AppThunk<Promise<RefreshResult | null>> {
+  return async (dispatch, getState) => {
+    if (!selectIsOnline(getState())) return { problem: 'offline' };
+    try {
+      const { records } = await fetchLabels(setIdQuery(setId));
+      const update = labelUpdate(selectRecord(getState(), labelsKind, setId)?.notes, setId, records);
+      const isStored = update.outcome !== 'newer' || (await dispatch(saveLabel(update.notes)));
+      return isStored ? { outcome: update.outcome } : null;
+    } catch (error) {
+      return { problem: labelServiceProblem(error) };
+    }
+  };
+}
