@@ -24,6 +24,7 @@ export function EmergencyCall({ number }: { number: string }): ReactElement {
           title: t('emergency.noDialer.title', { number }),
           message: t('emergency.noDialer.message', { number }),
           confirmLabel: t('common.ok'),
+          cancelLabel: null,
         }),
     );
   return <EmergencyButton number={number} onPress={call} />;

@@ -15,6 +15,7 @@ export function useStorageTroubleNotice(): void {
       title: t(`trouble.${trouble}.title`),
       message: t(`trouble.${trouble}.message`),
       confirmLabel: t('common.ok'),
+      cancelLabel: null,
     }).then(() => dispatch(troubleDismissed()));
   }, [confirm, dispatch, trouble]);
 }
