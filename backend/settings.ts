@@ -28,14 +28,14 @@ export interface Settings {
   rateLimitScale: number;
   bcryptCost: number;
   runJobs: boolean;
-  clock(): number;
+  clock: () => number;
   wearables: WearableSettings;
 }
 
 export type SettingsInput = Pick<Settings, 'mongoUri' | 'secret'> & Partial<Settings>;
 
 export function withDefaults(input: SettingsInput): Settings {
-  const given = Object.entries(input).filter(([, value]) => value !== undefined);
+  const given = Object.entries<unknown>(input).filter(([, value]) => value !== undefined);
   return {
     host: '127.0.0.1',
     port: 0,

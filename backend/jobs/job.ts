@@ -6,10 +6,10 @@ export interface RecurringJob {
   /** Such as `15 minutes`. */
   every: string;
   /** A long run calls `keepLock` at least every five minutes, and stops early once `stopping` is aborted. */
-  run(call: {
+  run: (call: {
     context: Context;
     now: number;
-    keepLock(): Promise<void>;
+    keepLock: () => Promise<void>;
     stopping: AbortSignal;
-  }): Promise<unknown>;
+  }) => Promise<unknown>;
 }

@@ -10,7 +10,6 @@ export const unavailable = (): Refusal =>
 /** Answers every failure in the one error shape, and never with its details. */
 export function answerErrors(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars
   return (error: unknown, _req, res, _next) => {
     const refusal = refusalFor(error);
     // A caller who hangs up during a download is not a fault.

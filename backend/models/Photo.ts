@@ -38,7 +38,7 @@ export const idsUnder = (prefix: string): { $gte: string; $lt: string } => ({
 export const photoFiles = {
   /** The driver makes this index only for an empty bucket, which a restored one is not. */
   async createIndexes(): Promise<void> {
-    await chunks().createIndex({ files_id: 1, n: 1 }, { unique: true });
+    await chunks().createIndexes([{ key: { files_id: 1, n: 1 }, unique: true }]);
   },
   write: (fileId: string): NodeJS.WritableStream =>
     bucket().openUploadStream('photo.jpg', { id: asFileId(fileId) }),

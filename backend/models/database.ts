@@ -35,9 +35,7 @@ export function collectionOf<Doc extends { _id: string }>(model: Model<Doc>): mo
 export function inTransaction<T>(work: (session: Transaction) => Promise<T>): Promise<T> {
   return mongoose.connection
     .getClient()
-    .withSession((session) =>
-      session.withTransaction(work, { readConcern: { level: 'snapshot' }, timeoutMS: 12_000 }),
-    );
+    .withSession((session) => session.withTransaction(work, { readConcern: { level: 'snapshot' } }));
 }
 
 export function isDuplicateKey(error: unknown): boolean {

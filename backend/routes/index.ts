@@ -33,7 +33,7 @@ export const routes: readonly Route[] = [
     path: '/openapi.json',
     summary: 'This document',
     access: anyone,
-    reply: z.object({}) as z.ZodType<object>,
+    reply: z.object({}),
     handle: (): object => (document ??= openApiDocument(routes)),
   }),
 ];

@@ -58,5 +58,5 @@ export function defineRoute<
   Body = unknown,
   Reply = void,
 >(route: Route<Caller, Grant, Params, Query, Body, Reply>): Route {
-  return route as Route;
+  return route;
 }

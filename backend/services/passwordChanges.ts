@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { HOUR_MS, type SignInReply } from '@home-safety/domain';
+import { HOUR_MS, type PasswordChange, type SignInReply } from '@home-safety/domain';
 import type { Context } from '../context';
 import { Account } from '../models/Account';
 import { inTransaction } from '../models/database';
@@ -15,7 +15,7 @@ export const RESET_LINK_HOURS = 24;
 /** Signs out every other device. */
 export async function changePassword(
   viewer: Viewer,
-  form: { currentPassword: string; newPassword: string },
+  form: PasswordChange,
   context: Context,
   now: number,
 ): Promise<void> {

@@ -21,7 +21,7 @@ interface Write {
   kind: AnyKind;
   id: string;
   /** Returns `held` itself to leave it as it is. */
-  change(held: SyncedRecord | undefined): SyncedRecord;
+  change: (held: SyncedRecord | undefined) => SyncedRecord;
 }
 
 const keyOf = (owner: string, kind: Pick<AnyKind, 'name'>, id: string): string =>

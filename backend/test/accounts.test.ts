@@ -60,7 +60,7 @@ describe('sessions', () => {
   test('a session slides while it is used, and ends after 90 idle days', async () => {
     const used = await server.person();
     const idle = await server.signIn(used);
-    for (const _visit of [1, 2, 3]) {
+    for (let visit = 0; visit < 3; visit += 1) {
       server.advance(80 * DAY_MS);
       expect((await used.get('/auth/session')).status).toBe(200);
     }
@@ -143,7 +143,7 @@ describe('passwords', () => {
     const there = await server.signIn(here);
     const wrong = await here.post('/account/password', { currentPassword: 'wrong', newPassword });
     expect(refusalOf(wrong)).toEqual([400, 'wrong_password']);
-    for (const _attempt of [1, 2])
+    for (let attempt = 0; attempt < 2; attempt += 1)
       expect((await here.post('/account/password', { currentPassword: PASSWORD, newPassword })).status).toBe(
         200,
       );

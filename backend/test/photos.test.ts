@@ -57,7 +57,8 @@ test('a removed photo is gone, and a late repeat of its upload does not bring it
   await uploadPhoto(ruth, 'gone');
   await uploadPhoto(ruth, 'gone.2');
   const link = await linkOf(ruth, 'gone');
-  for (const _attempt of [1, 2]) expect((await ruth.delete('/media/gone')).status).toBe(200);
+  for (let attempt = 0; attempt < 2; attempt += 1)
+    expect((await ruth.delete('/media/gone')).status).toBe(200);
   await uploadPhoto(ruth, 'gone');
   expect((await read(link)).status).toBe(404);
   expect(await chunksOf(ruth)).toBe(1);

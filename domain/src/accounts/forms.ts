@@ -16,7 +16,7 @@ export const PLAN_CODE_LENGTH = 12;
 export const PLAN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 function utf8Bytes(text: string): number {
-  const sizes = [...text].map((char) =>
+  const sizes = Array.from(text, (char) =>
     char.length > 1 ? 4 : char > '\u07ff' ? 3 : char > '\u007f' ? 2 : 1,
   );
   return sizes.reduce((sum, size) => sum + size, 0);
@@ -46,6 +46,7 @@ export const passwordChangeSchema = z.strictObject({
   currentPassword: signInSchema.shape.password,
   newPassword: newPasswordSchema,
 });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 /** `POST /auth/reset` */
 export const passwordResetSchema = z.strictObject({
