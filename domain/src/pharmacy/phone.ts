@@ -25,10 +25,12 @@ export type PhoneReading = { dialUri: string } | { problem: PhoneProblem };
 
 export const MAX_TYPED_PHONE_LENGTH = 120;
 
+/** The longest international number, after a prefix such as 011. */
+const MOST_DIGITS = 18;
 const NORTH_AMERICA = '1';
 const EXTENSION = /(?:[\s,;(-]*(?:extension|extn?|x|#)[\s.:=#]*|,+|;)(\d{1,6})#?\)?\.?$/i;
 /** Words, then one run of digits and phone punctuation, then words. */
-const ONE_NUMBER = /^([^\d+]*?)(\(?\+?[\s(]*\d(?:[\d\s().\-/]*\d)?)(\D*)$/;
+const ONE_NUMBER = /^([^\d+]*?)((?:\(?\+\s?)?\(?\d(?:[\d\s().\-/]*\d)?)(\D*)$/;
 const NAMES_ANOTHER_NUMBER = /(?:\b(?:store|suite|ste|room|rm|unit|apt|box|rx)\b[\s.:#]*|#\s*)$/i;
 const NORTH_AMERICAN_GROUPS = /(?:^|\D|1)\d{3}\D*\d{3}\D*\d{2}\D*\d{2}$/;
 const VANITY = /^([^\d+]*(?:\+?1[\s.-]*)?\(?(\d{3})\)?[\d\s.-]*?)([a-z][a-z\s.-]*)$/i;
@@ -89,14 +91,15 @@ function readNumber(text: string, country: CountryCode | undefined): PhoneNumber
   if (NAMES_ANOTHER_NUMBER.test(before)) return 'extraDigits';
   // A letter that touches the digits may stand for one of them.
   if (/[a-z]$/i.test(before) || /^[.-]?[a-z]/i.test(after)) return 'letters';
-  if (/\/\D*\d{1,2}$/.test(written)) return 'extraDigits';
+  const digitCount = parseDigits(written).length;
+  if (digitCount > MOST_DIGITS || /\/\D*\d{1,2}$/.test(written)) return 'extraDigits';
 
   const isInternational = written.includes('+');
   if (!isInternational && !country) return 'noCountry';
   const options = { defaultCountry: country, extract: false };
   const candidate = written.replace(/^\(\+/, '+');
   const number = parsePhoneNumberFromString(candidate, options);
-  if (!number) return parseDigits(written).length < 7 ? 'tooShort' : 'unknown';
+  if (!number) return digitCount < 7 ? 'tooShort' : 'unknown';
 
   const { length } = number.nationalNumber;
   if (number.countryCallingCode === NORTH_AMERICA) {
@@ -108,7 +111,7 @@ function readNumber(text: string, country: CountryCode | undefined): PhoneNumber
     return problem === 'TOO_SHORT' ? 'tooShort' : problem === 'TOO_LONG' ? 'tooLong' : 'unknown';
   }
   // A short number typed without the leading 0 is a local one, whose first digits would pass for an area code.
-  const lacksPrefix = parseDigits(written).length < parseDigits(number.formatNational()).length;
+  const lacksPrefix = digitCount < parseDigits(number.formatNational()).length;
   return !isInternational && lacksPrefix && length < 9 ? 'noAreaCode' : number;
 }
 

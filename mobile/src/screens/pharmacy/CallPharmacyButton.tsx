@@ -1,11 +1,13 @@
 import { medicineKind, pharmacyFor } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../components';
 import { openDialer } from '../../device/dialer';
 import { t } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
 import { usePharmacies } from '../../store/pharmacy';
 import { useRecord } from '../../store/records';
+import { selectHasOwnPlan, selectIsSignedIn } from '../../store/session/selectors';
 import { AddPharmacyButton } from './AddPharmacyButton';
 
 interface CallPharmacyButtonProps extends Partial<Pick<ButtonProps, 'variant' | 'label'>> {
@@ -15,12 +17,14 @@ interface CallPharmacyButtonProps extends Partial<Pick<ButtonProps, 'variant' | 
 }
 
 /** One tap opens the dialer. With neither id, it calls the usual pharmacy. */
-export function CallPharmacyButton(props: CallPharmacyButtonProps): ReactElement {
+export function CallPharmacyButton(props: CallPharmacyButtonProps): ReactNode {
   const { medicineId, pharmacyId, variant = 'outline', label } = props;
   const navigation = useNavigation();
   const medicine = useRecord(medicineKind, medicineId ?? null);
   const pharmacy = pharmacyFor(usePharmacies(), pharmacyId ?? medicine?.pharmacyId);
-  if (!pharmacy) return <AddPharmacyButton variant="outline" />;
+  // After a session or plan has ended, a saved pharmacy can still be called, but none can be added.
+  const canAdd = useAppSelector((state) => selectIsSignedIn(state) && selectHasOwnPlan(state));
+  if (!pharmacy) return canAdd && <AddPharmacyButton variant="outline" />;
 
   const named = t('pharmacy.callNamed', { name: pharmacy.name });
   return (
