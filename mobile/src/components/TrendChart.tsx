@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 import { makeStyles, useTheme } from '../context/ThemeContext';
-import { chartScale } from './chartScale';
+import { chartScale, type ChartScale } from './chartScale';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -24,6 +24,8 @@ export interface TrendChartProps {
   formatValue?: (value: number) => string;
   /** False fits the scale to the values, as for weight. */
   fromZero?: boolean;
+  /** Fixed bounds, for a measure such as mood. */
+  scale?: ChartScale;
   legend?: readonly { shape: PointShape; label: string }[];
 }
 
@@ -37,7 +39,7 @@ export const TrendChart = memo(function TrendChart(props: TrendChartProps): Reac
   const styles = useStyles();
   const [width, setWidth] = useState(0);
 
-  const { low, high } = chartScale(
+  const { low, high } = props.scale ?? chartScale(
     lines.flat().flatMap(({ value }) => value ?? []),
     fromZero,
   );

@@ -6,8 +6,12 @@ export type TypeRole = 'body' | 'heading' | 'subtitle' | 'title';
 /** A line must hold an everyday word such as "prescriptions" inside a card. */
 const FEWEST_EMS_ACROSS = 7.3;
 
-/** A generous average for bold text in the system fonts. */
-const EMS_PER_LETTER = 0.56;
+/** Generous widths for bold letters in the system fonts. */
+function emsOf(letter: string): number {
+  if ("fijlrtI.,:;!'-()".includes(letter)) return 0.37;
+  if ('mwMW@%'.includes(letter)) return 0.95;
+  return letter === letter.toLowerCase() ? 0.61 : 0.73;
+}
 
 /**
  * Body text follows the scale in full up to double size, and beyond that while words still fit.
@@ -24,6 +28,11 @@ export function typeSizes(scale: number, width: number): Record<TypeRole, number
 
 /** The largest size up to `size` at which the longest word of `text` stays whole in `width`. */
 export function sizeToFit(text: string, size: number, width: number): number {
-  const longest = text.split(/\s/).reduce((most, word) => Math.max(most, word.length), 1);
-  return Math.max(SMALLEST_TEXT, Math.min(size, Math.floor(width / (longest * EMS_PER_LETTER))));
+  let word = 0;
+  let widest = 1;
+  for (const letter of text) {
+    word = letter === ' ' || letter === '\n' ? 0 : word + emsOf(letter);
+    widest = Math.max(widest, word);
+  }
+  return Math.max(SMALLEST_TEXT, Math.min(size, Math.floor(width / widest)));
 }

@@ -56,7 +56,7 @@ describe('type sizes', () => {
 
   it('give way to keep a long name whole, but not below 20', () => {
     expect(sizeToFit('Aspirin', 44, 280)).toBe(44);
-    expect(sizeToFit('Hydrochlorothiazide 25 mg', 44, 280)).toBe(26);
+    expect(sizeToFit('Hydrochlorothiazide 25 mg', 44, 280)).toBe(27);
     expect(sizeToFit('x'.repeat(60), 44, 280)).toBe(20);
   });
 });
