@@ -1,8 +1,14 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, setMany, type UseStore } from 'idb-keyval';
 import type { KeyValueStore } from './keyValueStore';
 
 // AsyncStorage on the web is localStorage, which a few years of records would fill.
-const table = createStore('home-safety', 'values');
+const values = createStore('home-safety', 'values');
+
+// Two tabs would write over each other's unsent changes, so a second one waits for the first to close.
+const soleTab = new Promise<void>((resolve) => {
+  void navigator.locks.request('home-safety', () => new Promise(() => resolve()));
+});
+const table: UseStore = (mode, work) => soleTab.then(() => values(mode, work));
 
 export const storage: KeyValueStore = {
   keys: () => keys<string>(table),

@@ -18,7 +18,7 @@ export const accountStrings = {
   'signIn.ended': 'Please sign in again. Everything on this phone is still here.',
   'signIn.deleted': 'You asked us to delete your data on {day}. This account is locked.',
   'signIn.deletedNoDate': 'You asked us to delete your data. This account is locked.',
-  'signIn.website': 'Accounts are made on our website. Go there too if you forgot your password.',
+  'signIn.website': 'No account yet, or forgot your password? Visit our website: {site}',
   'signIn.switch.title': 'Sign out {name} on this phone?',
   'signIn.switch.confirm': 'Sign out {name}',
 
@@ -68,6 +68,7 @@ export const accountStrings = {
     'Nothing was erased. Please try again. If this keeps happening, restart your phone.',
   'trouble.slow.title': 'Opening your information…',
   'trouble.slow.message': 'This is taking longer than usual. Please wait a moment.',
+  'trouble.slow.otherTab': 'If Home Safety is open in another tab, close that one.',
   'trouble.crash.title': 'Something went wrong',
   'trouble.crash.message': 'What you saved is safe.',
   'trouble.crash.action': 'Go to Home',

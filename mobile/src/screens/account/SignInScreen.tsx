@@ -15,7 +15,7 @@ import {
 import { t } from '../../i18n';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { signIn, type SignInFailure } from '../../store/session/actions';
-import { selectUser } from '../../store/session/selectors';
+import { selectUser, websiteName } from '../../store/session/selectors';
 import type { SessionState } from '../../store/session/sessionSlice';
 import { firstName, monthDay } from '../../utils';
 import { problemText } from '../shared/problemText';
@@ -118,7 +118,7 @@ export function SignInScreen(): ReactElement {
         {failure && <Notice tone="red" icon="alert-circle" message={failureText(failure)} />}
         <Button large icon="log-in" label={t('signIn.submit')} busy={busy} onPress={submit} />
       </Card>
-      <Text color="quiet">{t('signIn.website')}</Text>
+      <Text color="quiet">{t('signIn.website', { site: websiteName() })}</Text>
     </Screen>
   );
 }

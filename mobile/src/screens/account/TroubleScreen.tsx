@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Button, Screen, Text } from '../../components';
 import { t } from '../../i18n';
 import { EmergencyCall } from './Emergency';
@@ -18,6 +19,7 @@ export function TroubleScreen({ cause, emergencyNumber, onRetry }: TroubleScreen
       pinned={<EmergencyCall number={emergencyNumber} />}
     >
       <Text>{t(`trouble.${cause}.message`)}</Text>
+      {cause === 'slow' && Platform.OS === 'web' && <Text>{t('trouble.slow.otherTab')}</Text>}
       {onRetry && (
         <Button
           large

@@ -1,4 +1,5 @@
 import type { Standing } from '@home-safety/domain';
+import { serverAddress } from '../../api/server';
 import type { RootState } from '../types';
 
 export interface PlanStatus {
@@ -20,4 +21,9 @@ export function selectIsSignedIn({ session }: RootState): boolean {
 /** False for a helper whom someone else's plan covers: they get the circle screens only. */
 export function selectHasOwnPlan(state: RootState): boolean {
   return state.session.standing?.ownPlanActive ?? false;
+}
+
+/** Where accounts and plans are made, as a person would type it. */
+export function websiteName(): string {
+  return new URL(serverAddress()).host;
 }
