@@ -10,7 +10,7 @@ import { recordRoutes } from './records';
 import { defineRoute, type Route } from './route';
 import { wearableRoutes } from './wearables';
 
-let document: object | undefined;
+let document: Record<string, unknown> | undefined;
 
 /** Every route that the server answers. */
 export const routes: readonly Route[] = [
@@ -33,7 +33,7 @@ export const routes: readonly Route[] = [
     path: '/openapi.json',
     summary: 'This document',
     access: anyone,
-    reply: z.object({}),
-    handle: (): object => (document ??= openApiDocument(routes)),
+    reply: z.record(z.string(), z.unknown()),
+    handle: (): Record<string, unknown> => (document ??= openApiDocument(routes)),
   }),
 ];

@@ -7,14 +7,15 @@ import { limitsOf } from './serve';
 const JSON_TYPE = 'application/json';
 const refusalSchema = apiErrorSchema.meta({ id: 'Refusal' });
 
-export function openApiDocument(routes: readonly Route[]): object {
+export function openApiDocument(routes: readonly Route[]): Record<string, unknown> {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
   for (const route of routes) registry.registerPath(operationOf(route));
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Senior Home Safety', version: '1.0.0' },
   });
+  return { ...document };
 }
 
 function operationOf(route: Route): RouteConfig {
