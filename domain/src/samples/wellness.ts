@@ -32,7 +32,7 @@ export const wellnessSample: SampleHistory = ({ now, days, seed }) => {
         today: date,
         entries: [{ id: wellnessId(date), date, source: 'manual', provider: null, ...readings }],
         doses: { due: 0, taken: 0, marked: 0 },
-        fixDoneLately: false,
+        fixesDoneAt: [],
       });
       return [wellnessEdit(date, null, readings), dailyScoreEdit(date, score)];
     });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Day, monthOf, daySchema } from '../calendar';
+import { type Day, daySchema, monthOf, shiftDay, startOf } from '../calendar';
 import { defineKind, editOf, type RecordEdit } from '../records';
 import { checkInOn, hasReadings, type WellnessEntry } from './entry';
 import { trendOf } from './trends';
@@ -9,7 +9,7 @@ export const SCORE_PART_MAXIMUMS = { fix: 15, steps: 25, doses: 20, sleep: 25, c
 export type ScorePart = keyof typeof SCORE_PART_MAXIMUMS;
 
 /** A fix counts on the day that it is done and on the six after. */
-export const SCORE_FIX_DAYS = 7;
+const FIX_DAYS = 7;
 
 const FULL_STEPS = 6000;
 
@@ -45,7 +45,8 @@ export interface ScoreFacts {
   entries: readonly WellnessEntry[];
   /** `due`: those whose time has come, and any already taken. `marked`: those that a person answered. */
   doses: { due: number; taken: number; marked: number };
-  fixDoneLately: boolean;
+  /** When each finished fix was done. */
+  fixesDoneAt: readonly number[];
 }
 
 function sleepPoints(minutes: number | null): number {
@@ -56,7 +57,9 @@ function sleepPoints(minutes: number | null): number {
 }
 
 /** Null, shown as a dash, until the day has something to score. */
-export function dailyScore({ today, entries, doses, fixDoneLately }: ScoreFacts): DailyScore | null {
+export function dailyScore({ today, entries, doses, fixesDoneAt }: ScoreFacts): DailyScore | null {
+  const since = startOf(shiftDay(today, 1 - FIX_DAYS));
+  const fixDoneLately = fixesDoneAt.some((doneAt) => doneAt >= since);
   const todays = entries.filter((entry) => entry.date === today && hasReadings(entry));
   if (todays.length === 0 && doses.marked === 0 && !fixDoneLately) return null;
   const valueOf = (metric: 'steps' | 'sleepMinutes') => trendOf(todays, metric, today, 1)[0]?.value ?? null;

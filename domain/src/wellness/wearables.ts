@@ -24,6 +24,9 @@ export type DeviceLink = z.infer<typeof deviceLinkSchema>;
 export const deviceLinksReplySchema = z.object({ devices: z.array(deviceLinkSchema) });
 export type DeviceLinksReply = z.infer<typeof deviceLinksReplySchema>;
 
+/** The link that brings a phone's browser back to the app. */
+export const DEVICE_RETURN_URL = 'homesafety://devices';
+
 /** `POST /devices/:provider/authorization` */
 export const deviceAuthorizationSchema = z.strictObject({ returnUrl: z.url().max(300) });
 export const deviceAuthorizationReplySchema = z.object({ url: z.url() });

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { applyEdit, dailyScore, dailyScoreEdit } from '../../src';
+import { applyEdit, dailyScore, dailyScoreEdit, startOf } from '../../src';
 import { entry, TODAY } from './entries';
 
 const doses = (taken, due) => ({ due, taken, marked: taken });
 const score = (facts) =>
-  dailyScore({ today: TODAY, entries: [], doses: doses(0, 0), fixDoneLately: false, ...facts });
+  dailyScore({ today: TODAY, entries: [], doses: doses(0, 0), fixesDoneAt: [], ...facts });
 
 describe('the daily score', () => {
   it('is 85 for 6,000 steps, 8 hours, a check-in, 2 of 2 doses and no fix', () => {
@@ -19,6 +19,7 @@ describe('the daily score', () => {
 
   it('is a dash until today has something', () => {
     expect(score({})).toBeNull();
+    expect(score({ fixesDoneAt: [startOf('2026-12-31') - 1] })).toBeNull();
     expect(score({ doses: doses(0, 2) })).toBeNull();
     expect(score({ entries: [entry({ mood: 5 }, null, '2027-01-05'), entry({}, 'oura')] })).toBeNull();
   });
@@ -29,7 +30,7 @@ describe('the daily score', () => {
     ['a wearable’s weight', { entries: [entry({ weightKg: 70 }, 'withings')] }, 20, null],
     ['a taken dose', { doses: doses(1, 2) }, 10, 'doses'],
     ['a skipped dose', { doses: { due: 1, taken: 0, marked: 1 } }, 0, null],
-    ['a fix', { fixDoneLately: true }, 35, 'fix'],
+    ['a fix six days ago', { fixesDoneAt: [startOf('2026-12-31')] }, 35, 'fix'],
   ])('starts with %s', (_, facts, value, best) => {
     expect(score(facts)).toMatchObject({ value, best });
   });

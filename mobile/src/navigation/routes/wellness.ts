@@ -1,1 +1,1 @@
-export type WellnessRoutes = Record<never, undefined>;
+export type WellnessRoutes = Record<'CheckIn' | 'Trends' | 'Devices', undefined>;

@@ -1,5 +1,7 @@
 import type { StoreFeature } from '../types';
+import { devicesSlice } from './devicesSlice';
+import { keepDailyScore } from './score';
 
-export const wellnessReducers = {};
+export const wellnessReducers = { devices: devicesSlice.reducer };
 
-export const wellnessFeature: StoreFeature = {};
+export const wellnessFeature: StoreFeature = { persisted: ['devices'], start: keepDailyScore };

@@ -1,0 +1,3 @@
+export * from './checkIn';
+export * from './devices';
+export { selectDailyScore } from './score';
