@@ -7,6 +7,10 @@ export function membershipOf(circle: CircleRoster, userId: string): Membership |
   return circle.members.find((member) => member.status === 'active' && member.userId === userId);
 }
 
+export function nameInCircle(circle: CircleRoster, userId: string): string {
+  return membershipOf(circle, userId)?.name ?? circle.ownerName;
+}
+
 export type CircleSeat = 'anyone' | 'owner' | 'helper';
 
 /** The one gate to a circle: its owner and its active helpers pass, in the seat that the act needs. */

@@ -1,4 +1,4 @@
-import { membershipOf, requestsSeenBy, requireSeat, type CircleSeat } from './access';
+import { membershipOf, nameInCircle, requestsSeenBy, requireSeat, type CircleSeat } from './access';
 import { liveRequestAbout } from './helpBoard';
 import {
   CLOSED_REQUESTS_KEPT,
@@ -172,7 +172,7 @@ export function applyHelpAction(
   if (!request || !requestsSeenBy(circle, userId).some(({ id }) => id === requestId)) {
     throw new CircleRefusal('request_unknown');
   }
-  const actor = { id: userId, name: membershipOf(circle, userId)?.name ?? circle.ownerName };
+  const actor = { id: userId, name: nameInCircle(circle, userId) };
   const next = changed(circle, request, action, actor, now);
   if (next === request) return circle;
   return { ...circle, requests: withoutOldestClosed(circle.requests.map((r) => (r === request ? next : r))) };
