@@ -6,6 +6,9 @@ export interface HelpNews {
   event: HelpEvent;
 }
 
+/** For each request's id, its latest event that was seen. These are the server's times, so a wrong clock hides nothing. */
+export type HelpMarks = Record<string, number>;
+
 // When several things happened to one request, the earliest kind here is the one to tell.
 const WEIGHTIEST_FIRST: HelpEvent['kind'][] = [
   'withdrawn',
@@ -31,16 +34,16 @@ function concerns(viewer: BoardViewer, request: HelpRequest, event: HelpEvent): 
   return request.status === 'open' && ['asked', 'reopened', 'released'].includes(event.kind);
 }
 
-/** What others did after `since` that matters to the viewer: one line a request, newest first. */
+/** What others did since the marks that matters to the viewer: one line a request, newest first. */
 export function helpNewsSince(
   requests: readonly HelpRequest[],
   viewer: BoardViewer,
-  since: number,
+  marks: HelpMarks,
 ): HelpNews[] {
   return requests
     .flatMap((request) =>
       request.events
-        .filter((event) => event.at > since && concerns(viewer, request, event))
+        .filter((event) => event.at > (marks[request.id] ?? 0) && concerns(viewer, request, event))
         .sort((a, b) => WEIGHTIEST_FIRST.indexOf(a.kind) - WEIGHTIEST_FIRST.indexOf(b.kind))
         .slice(0, 1)
         .map((event) => ({ request, event })),
@@ -48,17 +51,16 @@ export function helpNewsSince(
     .sort((a, b) => b.event.at - a.event.at);
 }
 
-/** The mark to keep after a look. It is the server's time, so a wrong clock on the phone hides nothing. */
-export function latestHelpEventAt(requests: readonly HelpRequest[]): number {
-  return Math.max(0, ...requests.flatMap(({ events }) => events.map(({ at }) => at)));
+export function helpMarksOf(requests: readonly HelpRequest[]): HelpMarks {
+  return Object.fromEntries(requests.map(({ id, events }) => [id, Math.max(0, ...events.map(({ at }) => at))]));
 }
 
 /** The news that earns a notice on the phone: a request that needs a helper, or a claim. */
 export function helpNoticesSince(
   requests: readonly HelpRequest[],
   viewer: BoardViewer,
-  since: number,
+  marks: HelpMarks,
 ): HelpNews[] {
   const kinds = viewer.isOwner ? ['claimed', 'finished', 'released'] : ['asked', 'reopened', 'withdrawn'];
-  return helpNewsSince(requests, viewer, since).filter(({ event }) => kinds.includes(event.kind));
+  return helpNewsSince(requests, viewer, marks).filter(({ event }) => kinds.includes(event.kind));
 }

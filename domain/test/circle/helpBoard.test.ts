@@ -10,7 +10,7 @@ import {
   helpRequestSchema,
   helpWordingSchema,
   isLiveRequest,
-  latestHelpEventAt,
+  helpMarksOf,
   membershipOf,
   promisesOf,
   requestsSeenBy,
@@ -114,13 +114,13 @@ describe('the board', () => {
 });
 
 describe('news', () => {
-  const kinds = (find, request, person, since = 0) =>
-    find([request], viewer(person), since).map(({ event }) => event.kind);
+  const kinds = (find, request, person, marks = {}) =>
+    find([request], viewer(person), marks).map(({ event }) => event.kind);
 
   it('tells the member of a claim even when a note followed, and nothing after a look', () => {
     const request = after([sam, 'claim'], [sam, { type: 'note', id: 'n', body: 'Hi' }]);
     expect(kinds(helpNoticesSince, request, ruth)).toEqual(['claimed']);
-    expect(kinds(helpNewsSince, request, ruth, latestHelpEventAt([request]))).toEqual([]);
+    expect(kinds(helpNewsSince, request, ruth, helpMarksOf([request]))).toEqual([]);
   });
 
   it('tells helpers of a request only while it is open', () => {
