@@ -1,5 +1,6 @@
 import type { StoreFeature } from '../types';
+import { helpMarksSlice } from './marksSlice';
 
-export const helpReducers = {};
+export const helpReducers = { helpMarks: helpMarksSlice.reducer };
 
-export const helpFeature: StoreFeature = {};
+export const helpFeature: StoreFeature = { persisted: ['helpMarks'] };
