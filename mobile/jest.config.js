@@ -9,8 +9,6 @@ const SHIPPED_AS_MODULES = [
   'react-redux',
   'immer',
   'gifted-charts-core',
-  'p-queue',
-  'p-timeout',
 ];
 
 const project = (platform) => ({

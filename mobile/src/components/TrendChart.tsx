@@ -39,10 +39,12 @@ export const TrendChart = memo(function TrendChart(props: TrendChartProps): Reac
   const styles = useStyles();
   const [width, setWidth] = useState(0);
 
-  const { low, high } = props.scale ?? chartScale(
-    lines.flat().flatMap(({ value }) => value ?? []),
-    fromZero,
-  );
+  const { low, high } =
+    props.scale ??
+    chartScale(
+      lines.flat().flatMap(({ value }) => value ?? []),
+      fromZero,
+    );
   const spacing = (width - 2 * MARGIN) / Math.max(1, (lines[0]?.length ?? 0) - 1);
   const radius = Math.min(7, Math.max(3, spacing / 2));
 
