@@ -21,7 +21,7 @@ export function readTokens(body: unknown, held?: Tokens): Tokens {
   return {
     accessToken: reply.access_token,
     refreshToken,
-    expiresAt: Date.now() + reply.expires_in * 1000,
+    lifeMs: reply.expires_in * 1000,
     scope: reply.scope || held?.scope || '',
     accountId: String(reply.userid || held?.accountId || ''),
   };

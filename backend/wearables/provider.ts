@@ -3,7 +3,8 @@ import type { Day, Readings } from '@home-safety/domain';
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
-  expiresAt: number;
+  /** How long the access token lasts, from when it was issued. */
+  lifeMs: number;
   /** Empty when the brand does not say what was granted. */
   scope: string;
   /** The member's id at the brand, where revoking needs it. */
@@ -60,6 +61,6 @@ export class ProviderError extends Error {
   }
 }
 
-export function isFault(error: unknown, fault: ProviderFault): boolean {
-  return error instanceof ProviderError && error.fault === fault;
+export function isFault(error: unknown, ...faults: ProviderFault[]): boolean {
+  return error instanceof ProviderError && faults.includes(error.fault);
 }

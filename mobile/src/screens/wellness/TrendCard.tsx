@@ -54,6 +54,7 @@ export function TrendCard({ metric, days, unit }: TrendCardProps): ReactElement 
         description={t('trends.chart.name', { title })}
         formatValue={metric === 'mood' ? moodMark : grouped}
         fromZero={metric === 'steps' || metric === 'sleepMinutes'}
+        scale={metric === 'mood' ? { low: 1, high: MOODS.length } : undefined}
         legend={days.some((day) => day.wearable) ? legend : undefined}
       />
       <Text>
