@@ -1,6 +1,9 @@
+import { CircleRefusal } from '@home-safety/domain';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { Refusal } from '../services/refusal';
+
+const CIRCLE_STATUS = { forbidden: 403, missing: 404, conflict: 409 };
 
 export const notFound = (): Refusal => new Refusal(404, 'not_found', "We couldn't find that.");
 
@@ -21,6 +24,8 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof CircleRefusal)
+    return new Refusal(CIRCLE_STATUS[error.kind], error.code, error.message);
   const { status, name, isAxiosError } = Object(error) as Partial<Refusal & { isAxiosError: boolean }>;
   // Express and its body parser mark a request that they cannot read with a 4xx status.
   if (!isAxiosError && status !== undefined && status < 500) {
