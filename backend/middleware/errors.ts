@@ -3,8 +3,6 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { Refusal } from '../services/refusal';
 
-const CIRCLE_STATUS = { forbidden: 403, missing: 404, conflict: 409 };
-
 export const notFound = (): Refusal => new Refusal(404, 'not_found', "We couldn't find that.");
 
 export const unavailable = (): Refusal =>
@@ -24,8 +22,7 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof CircleRefusal)
-    return new Refusal(CIRCLE_STATUS[error.kind], error.code, error.message);
+  if (error instanceof CircleRefusal) return new Refusal(error.status, error.code, error.message);
   const { status, name, isAxiosError } = Object(error) as Partial<Refusal & { isAxiosError: boolean }>;
   // Express and its body parser mark a request that they cannot read with a 4xx status.
   if (!isAxiosError && status !== undefined && status < 500) {
