@@ -1,7 +1,8 @@
 import { type Day, dayOf, daysBetween, shiftDay, startOf } from '../calendar';
-import type { CheckAnswers } from './checks';
-import type { Fix } from './fixes';
-import type { CheckEntry } from './kinds';
+import type { SafetyQuestion } from './bank';
+import { type CheckAnswers, checksOfRoom, questionsAnswered } from './checks';
+import { type Fix, latestFixFor } from './fixes';
+import type { CheckEntry, FixEntry } from './kinds';
 
 export type CompletedCheck = CheckEntry & { completedAt: number };
 
@@ -24,18 +25,42 @@ export function checkTally(answers: CheckAnswers, fixes: readonly Fix[]): { haza
   return { hazards: found.length, done: done.length };
 }
 
+export interface CheckFindings {
+  hazards: { question: SafetyQuestion; fix: Fix | undefined }[];
+  /** Earlier fixes that this check found to be done. */
+  fixed: Fix[];
+}
+
+export function checkFindings(check: CheckEntry, answers: CheckAnswers, fixes: readonly Fix[]): CheckFindings {
+  return {
+    hazards: questionsAnswered(check.roomId, answers, 'yes').map((question) => ({
+      question,
+      fix: fixOfAnswer(fixes, answers.get(question.id)?.fixId ?? null),
+    })),
+    fixed: questionsAnswered(check.roomId, answers, 'no').flatMap((question) => {
+      const fix = latestFixFor(fixes, check.roomId, question.id);
+      return fix?.status === 'done' && (fix.closedAt ?? 0) >= check.startedAt ? fix : [];
+    }),
+  };
+}
+
+/** The room as it was when the hazard was found, or else its newest photo. */
+export function roomPhotoFor(checks: readonly CheckEntry[], fix: FixEntry): string | null {
+  const pictured = checksOfRoom(checks, fix.roomId ?? '').filter((check) => check.photoKey);
+  return (pictured.find((check) => check.id in fix.findings) ?? pictured[0])?.photoKey ?? null;
+}
+
 export interface OpenFixCount {
   day: Day;
   open: number;
 }
 
-/**
- * Fixes open at the end of each local day, up to today. It starts on the day of the first fix, or
- * `maxDays` ago if that is later.
- */
-export function openFixesByDay(fixes: readonly Fix[], today: Day, maxDays: number): OpenFixCount[] {
+const SHORTEST_CHART_DAYS = 7;
+
+/** Fixes open at the end of each local day, from the first fix to today, and for at least a week. */
+export function openFixesByDay(fixes: readonly Fix[], today: Day): OpenFixCount[] {
   const firstFound = fixes.reduce((first, fix) => Math.min(first, fix.foundAt), startOf(today));
-  const length = Math.min(daysBetween(dayOf(firstFound), today) + 1, maxDays);
+  const length = Math.max(daysBetween(dayOf(firstFound), today) + 1, SHORTEST_CHART_DAYS);
   const start = shiftDay(today, 1 - length);
   // Times from a clock that runs ahead count as today, so today always agrees with the plan.
   const indexOf = (instant: number): number =>
@@ -54,6 +79,12 @@ export function openFixesByDay(fixes: readonly Fix[], today: Day, maxDays: numbe
     open += changes.get(index) ?? 0;
     return { day: shiftDay(start, index), open };
   });
+}
+
+/** Evenly spaced days that end with the last, for a range too long to draw day by day. */
+export function thinnedTo(counts: readonly OpenFixCount[], most: number): OpenFixCount[] {
+  const step = Math.ceil(counts.length / most);
+  return counts.filter((_, index) => (counts.length - 1 - index) % step === 0);
 }
 
 export function fixTotals(fixes: readonly Fix[]): Record<'open' | 'done' | 'dismissed', number> {

@@ -98,13 +98,12 @@ export function newFix(
   });
 }
 
-export function addOwnFix(
-  fixes: readonly FixEntry[],
-  { random, ...about }: Pick<Fix, 'title' | 'roomId'> & { random: string },
-  now: number,
-): RecordEdit[] {
-  const id = `own:${random}:${monthOf(dayOf(now))}`;
-  return [newFix(fixes, { id, questionId: null, source: 'own', ...about }, now)];
+export function ownFixId(random: string, now: number): string {
+  return `own:${random}:${monthOf(dayOf(now))}`;
+}
+
+export function addOwnFix(fixes: readonly FixEntry[], about: Pick<Fix, 'id' | 'title' | 'roomId'>, now: number): RecordEdit[] {
+  return [newFix(fixes, { questionId: null, source: 'own', ...about }, now)];
 }
 
 export function changeFix(

@@ -26,9 +26,9 @@ export function allRooms(rooms: readonly RoomEntry[]): Room[] {
   ]);
 }
 
-/** Pasted line breaks and doubled spaces become single spaces. */
+/** Pasted line breaks, unseen spaces and doubled spaces become single spaces. */
 export function tidyLine(typed: string): string {
-  return typed.replace(/\s+/g, ' ').trim();
+  return typed.replace(/[\s\u200b\u2060]+/g, ' ').trim();
 }
 
 export function addedRoomId(type: RoomType, random: string): string {

@@ -151,7 +151,7 @@ function expectSound(home) {
   // Priorities are the plan's positions, so they are 1..n when it lists every open fix once.
   expect([...home.plan].sort()).toEqual(fixes.flatMap((fix) => (fix.status === 'open' ? fix.id : [])).sort());
   expect(new Set(plan.map((fix) => `${fix.roomId} ${fix.questionId}`)).size).toBe(plan.length);
-  const chart = openFixesByDay(fixes, dayOf(home.now), 30);
+  const chart = openFixesByDay(fixes, dayOf(home.now));
   expect(chart.pop().open).toBe(plan.length);
   for (const { day, open } of chart) {
     const end = startOf(shiftDay(day, 1));

@@ -1,0 +1,66 @@
+import { ANSWER_VALUES, type AnswerValue, roomIdOfCheck, type SafetyQuestion } from '@home-safety/domain';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Button, Card, Heading, ProgressBar, Screen, Text, useTheme } from '../../../components';
+import { t } from '../../../i18n';
+import { announce } from '../../../utils';
+import { ReadAloud } from '../../shared/ReadAloud';
+import { useRoomNamer } from '../roomWords';
+import { LastTime } from './LastTime';
+import { useAnswering } from './useAnswering';
+
+interface QuestionStepProps {
+  checkId: string;
+  question: SafetyQuestion;
+  answer: AnswerValue | undefined;
+  /** Left out when one question is asked on its own. */
+  place?: { number: number; count: number };
+  onBack?: () => void;
+  onAnswered: () => void;
+  children?: ReactNode;
+}
+
+export function QuestionStep(props: QuestionStepProps): ReactElement {
+  const { checkId, question, answer, place, onBack, onAnswered, children } = props;
+  const { isLargeText } = useTheme();
+  const room = useRoomNamer()(roomIdOfCheck(checkId));
+  const give = useAnswering(checkId, question);
+  const note = place && t('safety.check.place', place);
+  // Focus stays on the answer buttons, so a screen reader would not notice the new question.
+  useEffect(() => {
+    if (note) announce(`${note}. ${question.ask}`);
+  }, [note, question]);
+
+  const answers = ANSWER_VALUES.map((value) => {
+    const label = t(`safety.check.${value}`);
+    const isChosen = value === answer;
+    return (
+      <Button
+        key={value}
+        large
+        label={label}
+        name={isChosen ? t('safety.check.chosen', { answer: label }) : label}
+        variant={isChosen ? 'primary' : 'outline'}
+        icon={isChosen ? 'check' : undefined}
+        onPress={async () => (await give(value)) && onAnswered()}
+      />
+    );
+  });
+
+  // At large text the answers cannot stay pinned, so they come straight after the question.
+  return (
+    <Screen note={note} onBack={onBack} scrollKey={question.id} footer={!isLargeText && answers}>
+      {place && note && <ProgressBar value={place.number} max={place.count} name={note} />}
+      <Text color="quiet">{room}</Text>
+      <Card>
+        <Heading kind="title" variant={isLargeText ? 'heading' : 'title'}>
+          {question.ask}
+        </Heading>
+        {isLargeText && answers}
+        <Text color="quiet">{question.why}</Text>
+        <ReadAloud text={`${question.ask} ${question.why}`} />
+      </Card>
+      <LastTime checkId={checkId} questionId={question.id} />
+      {children}
+    </Screen>
+  );
+}
