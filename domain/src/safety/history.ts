@@ -31,7 +31,11 @@ export interface CheckFindings {
   fixed: Fix[];
 }
 
-export function checkFindings(check: CheckEntry, answers: CheckAnswers, fixes: readonly Fix[]): CheckFindings {
+export function checkFindings(
+  check: CheckEntry,
+  answers: CheckAnswers,
+  fixes: readonly Fix[],
+): CheckFindings {
   return {
     hazards: questionsAnswered(check.roomId, answers, 'yes').map((question) => ({
       question,

@@ -102,7 +102,11 @@ export function ownFixId(random: string, now: number): string {
   return `own:${random}:${monthOf(dayOf(now))}`;
 }
 
-export function addOwnFix(fixes: readonly FixEntry[], about: Pick<Fix, 'id' | 'title' | 'roomId'>, now: number): RecordEdit[] {
+export function addOwnFix(
+  fixes: readonly FixEntry[],
+  about: Pick<Fix, 'id' | 'title' | 'roomId'>,
+  now: number,
+): RecordEdit[] {
   return [newFix(fixes, { questionId: null, source: 'own', ...about }, now)];
 }
 

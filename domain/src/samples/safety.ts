@@ -63,7 +63,11 @@ export const safetySample: SampleHistory = ({ now, days, seed }) => {
   }
 
   for (let open = actionPlan(device.records).length; checks > 0 && open < goalAfter(checks); open++) {
-    const own = { id: ownFixId(`sample${open}`, now), title: `Tighten loose screw ${open + 1}`, roomId: null };
+    const own = {
+      id: ownFixId(`sample${open}`, now),
+      title: `Tighten loose screw ${open + 1}`,
+      roomId: null,
+    };
     save(addOwnFix(device.records.fixes, own, now - DAY_MS), now - DAY_MS);
   }
   return edits;

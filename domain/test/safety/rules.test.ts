@@ -147,7 +147,9 @@ describe('the plan', () => {
   it('adds a new fix last, and closes it, when the clock has gone back', () => {
     const { home } = withThreeFixes();
     home.now -= 2 * DAY_MS;
-    home.do(({ fixes }, now) => addOwnFix(fixes, { id: 'own:x:2027-01', title: 'Oil the gate', roomId: null }, now));
+    home.do(({ fixes }, now) =>
+      addOwnFix(fixes, { id: 'own:x:2027-01', title: 'Oil the gate', roomId: null }, now),
+    );
     expect(home.plan[3]).toBe('own:x:2027-01');
     home.close('own:x:2027-01');
     expect(chartOf(home).at(-1)).toBe(3);

@@ -6,7 +6,10 @@ export const photosStrings = {
   'photos.remove.title': 'Remove this photo?',
   'photos.remove.message': 'It will be deleted, also for anyone you shared it with.',
   'photos.remove.cancel': 'Keep it',
-  'photos.saving': 'Saving the photo…',
+  'photos.replace.title': 'Replace this photo?',
+  'photos.replace.message': 'Once you have a new one, this one will be deleted.',
+  'photos.replace.confirm': 'Replace it',
+  'photos.saving': 'Getting the photo…',
   'photos.loading': 'Loading the photo…',
   'photos.waiting': "Saved on this phone. We'll send it when you're online.",
   'photos.refused': 'This photo is only on this phone. {message}',
@@ -19,9 +22,12 @@ export const photosStrings = {
   'photos.camera.why': 'Your phone will ask first. The camera is used only when you choose to take a photo.',
   'photos.camera.allow': 'Continue to camera',
   'photos.camera.settings': 'Open phone settings',
-  'photos.problem.refused': 'The camera is off for this app. You can choose a photo you have, or go on without one.',
-  'photos.problem.unavailable': 'The camera or your photos did not open. Try again, or go on without a photo.',
+  'photos.problem.refused':
+    'The camera is off for this app. You can choose a photo you have, or go on without one.',
+  'photos.problem.unavailable':
+    'The camera or your photos did not open. Try again, or go on without a photo.',
   'photos.problem.notImage': 'That file is not a photo we can open. Choose another one.',
   'photos.problem.tooLarge': 'That file is too large. Choose a photo under {megabytes} MB.',
-  'photos.problem.notSaved': 'The photo could not be saved. Your phone may be full. Free some space and try again.',
+  'photos.problem.notSaved':
+    'The photo could not be saved. Your phone may be full. Free some space and try again.',
 } as const;

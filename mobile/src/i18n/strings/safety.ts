@@ -77,7 +77,10 @@ export const safetyStrings = {
   'safety.summary.another': 'Check another room',
 
   'safety.look.title': 'Take another look',
-  'safety.look.count': { one: '1 question you were not sure about', other: '{count} questions you were not sure about' },
+  'safety.look.count': {
+    one: '1 question you were not sure about',
+    other: '{count} questions you were not sure about',
+  },
   'safety.look.intro': 'You were not sure about these. Look again, or ask someone to look with you.',
   'safety.look.answer': 'Answer now',
   'safety.look.added': 'You said Yes. Its fix is on your action plan.',
@@ -165,12 +168,16 @@ export const safetyStrings = {
   'safety.print.doer.self': 'Anyone',
   'safety.print.doer.helper': 'A helper',
   'safety.print.doer.trade': 'A tradesperson',
-  'safety.print.footer': 'The numbers show which fixes to do first. This list is not a professional inspection.',
+  'safety.print.footer':
+    'The numbers show which fixes to do first. This list is not a professional inspection.',
 
   'safety.history.title': 'Safety history',
   'safety.history.empty': 'No checks yet',
   'safety.history.emptyHint': 'Finish a room check, and you will see your progress here.',
-  'safety.history.progress': { one: 'You have finished {done} of 1 fix.', other: 'You have finished {done} of {count} fixes.' },
+  'safety.history.progress': {
+    one: 'You have finished {done} of 1 fix.',
+    other: 'You have finished {done} of {count} fixes.',
+  },
   'safety.history.noFixes': 'You have nothing to fix so far.',
   'safety.history.chart': 'Open hazards by day',
   'safety.history.today': { one: '1 fix is open today.', other: '{count} fixes are open today.' },

@@ -23,5 +23,8 @@ export type RoomNamer = (roomId: string | null) => string;
 
 export function useRoomNamer(): RoomNamer {
   const rooms = useRecords(roomKind);
-  return useCallback((roomId) => (roomId ? roomName(roomById(rooms, roomId)) : t('safety.room.none')), [rooms]);
+  return useCallback(
+    (roomId) => (roomId ? roomName(roomById(rooms, roomId)) : t('safety.room.none')),
+    [rooms],
+  );
 }

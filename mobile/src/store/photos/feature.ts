@@ -1,5 +1,16 @@
+import { photoFolderOf } from '../../device/photoFiles';
 import type { StoreFeature } from '../types';
+import { photosSlice, waitingKeys } from './photosSlice';
+import { sendPhotos } from './sending';
 
-export const photosReducers = {};
+export const photosReducers = { photos: photosSlice.reducer };
 
-export const photosFeature: StoreFeature = {};
+export const photosFeature: StoreFeature = {
+  persisted: ['photos'],
+  send: sendPhotos,
+  countUnsent: ({ photos }) => waitingKeys(photos).length + photos.removing.length,
+  erase:
+    () =>
+    (_, __, { accountId }) =>
+      photoFolderOf(accountId).erase(),
+};

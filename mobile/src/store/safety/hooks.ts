@@ -1,5 +1,11 @@
 import {
-  answerKind, answersOfCheck, type CheckAnswers, type CheckEntry, checkKind, type Fix, type RoomOverview,
+  answerKind,
+  answersOfCheck,
+  type CheckAnswers,
+  type CheckEntry,
+  checkKind,
+  type Fix,
+  type RoomOverview,
 } from '@home-safety/domain';
 import { useMemo } from 'react';
 import { useAppSelector } from '../hooks';

@@ -1,6 +1,19 @@
 import {
-  addOwnFix, addRoom, type AnswerInput, answerQuestion, changeFix, changeRoom, closeFix, editCheck, type Fix, moveFix,
-  type RecordEdit, reorderPlan, type Room, type SafetyRecords, undoFix,
+  addOwnFix,
+  addRoom,
+  type AnswerInput,
+  answerQuestion,
+  changeFix,
+  changeRoom,
+  closeFix,
+  editCheck,
+  type Fix,
+  moveFix,
+  type RecordEdit,
+  reorderPlan,
+  type Room,
+  type SafetyRecords,
+  undoFix,
 } from '@home-safety/domain';
 import { saveRecords } from '../records';
 import type { AppThunk, RootState } from '../types';

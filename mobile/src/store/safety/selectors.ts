@@ -1,6 +1,19 @@
 import {
-  actionPlan, allRooms, answerKind, checkKind, currentCheckIds, type Fix, FIX_ORDER_ID, fixKind, fixOrderKind, readFixes, roomKind,
-  type RoomOverview, roomOverviews, type SafetyRecords, unfinishedCheck,
+  actionPlan,
+  allRooms,
+  answerKind,
+  checkKind,
+  currentCheckIds,
+  type Fix,
+  FIX_ORDER_ID,
+  fixKind,
+  fixOrderKind,
+  readFixes,
+  roomKind,
+  type RoomOverview,
+  roomOverviews,
+  type SafetyRecords,
+  unfinishedCheck,
 } from '@home-safety/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectRecords } from '../records';
@@ -24,7 +37,9 @@ export const selectSafetyRecords: Selector<SafetyRecords> = memoized(
   (rooms, checks, answers, fixes, order) => ({ rooms, checks, answers, fixes, order }),
 );
 
-export const selectFixes: Selector<readonly Fix[]> = memoized([selectFixEntries], (fixes) => readFixes(fixes));
+export const selectFixes: Selector<readonly Fix[]> = memoized([selectFixEntries], (fixes) =>
+  readFixes(fixes),
+);
 
 const selectFixesById: Selector<Map<string, Fix>> = memoized(
   [selectFixes],
@@ -35,8 +50,9 @@ export function selectFix(state: RootState, fixId: string): Fix | undefined {
   return selectFixesById(state).get(fixId);
 }
 
-export const selectPlan: Selector<readonly Fix[]> = memoized([selectFixEntries, selectFixOrder], (fixes, order) =>
-  actionPlan({ fixes, order }),
+export const selectPlan: Selector<readonly Fix[]> = memoized(
+  [selectFixEntries, selectFixOrder],
+  (fixes, order) => actionPlan({ fixes, order }),
 );
 
 const selectPriorities: Selector<Map<string, number>> = memoized(
@@ -53,10 +69,12 @@ export const selectCurrentCheckIds: Selector<readonly string[]> = memoized([sele
   currentCheckIds(checks),
 );
 
-export const selectRoomOverviews: Selector<readonly RoomOverview[]> = memoized([selectSafetyRecords], (records) =>
-  roomOverviews(records),
+export const selectRoomOverviews: Selector<readonly RoomOverview[]> = memoized(
+  [selectSafetyRecords],
+  (records) => roomOverviews(records),
 );
 
-export const selectHasUnfinishedCheck: Selector<boolean> = memoized([selectRooms, selectChecks], (rooms, checks) =>
-  allRooms(rooms).some((room) => !room.hidden && unfinishedCheck(checks, room.id)),
+export const selectHasUnfinishedCheck: Selector<boolean> = memoized(
+  [selectRooms, selectChecks],
+  (rooms, checks) => allRooms(rooms).some((room) => !room.hidden && unfinishedCheck(checks, room.id)),
 );

@@ -13,6 +13,11 @@ export function ChangeAnswerScreen({ navigation, route }: ScreenProps<'ChangeAns
   const room = useRoomNamer()(roomIdOfCheck(checkId));
   if (!answers || !question) return <Reading title={room} />;
   return (
-    <QuestionStep checkId={checkId} question={question} answer={answers.get(questionId)?.value} onAnswered={navigation.goBack} />
+    <QuestionStep
+      checkId={checkId}
+      question={question}
+      answer={answers.get(questionId)?.value}
+      onAnswered={navigation.goBack}
+    />
   );
 }

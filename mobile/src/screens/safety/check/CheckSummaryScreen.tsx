@@ -1,6 +1,4 @@
-import {
-  checkFindings, dayOf, hazardKey, questionsOfRoom, roomIdOfCheck,
-} from '@home-safety/domain';
+import { checkFindings, dayOf, hazardKey, questionsOfRoom, roomIdOfCheck } from '@home-safety/domain';
 import type { ReactElement } from 'react';
 import { Button, Heading, Notice, Row, RowGroup, Screen } from '../../../components';
 import { t } from '../../../i18n';
@@ -32,16 +30,40 @@ export function CheckSummaryScreen({ navigation, route }: ScreenProps<'CheckSumm
   const unsure = overview.lastCheck?.id === checkId ? overview.unsure : [];
   const settled = questionsOfRoom(roomId).filter((question) => !unsure.includes(question));
   const hasFixes = overview.openFixes > 0;
-  const toPlan = <Button icon="tool" variant={hasFixes ? 'primary' : 'tinted'} label={t('safety.summary.plan')} onPress={() => navigation.replace('ActionPlan')} />;
-  const toRooms = <Button variant={hasFixes ? 'tinted' : 'primary'} label={t('safety.summary.another')} onPress={() => navigation.popTo('Rooms')} />;
+  const toPlan = (
+    <Button
+      icon="tool"
+      variant={hasFixes ? 'primary' : 'tinted'}
+      label={t('safety.summary.plan')}
+      onPress={() => navigation.replace('ActionPlan')}
+    />
+  );
+  const toRooms = (
+    <Button
+      variant={hasFixes ? 'tinted' : 'primary'}
+      label={t('safety.summary.another')}
+      onPress={() => navigation.popTo('Rooms')}
+    />
+  );
 
   return (
     <Screen
-      note={justFinished ? t('safety.summary.finished') : monthDay(dayOf(check.completedAt ?? check.startedAt))}
+      note={
+        justFinished ? t('safety.summary.finished') : monthDay(dayOf(check.completedAt ?? check.startedAt))
+      }
       above={room}
-      title={hazards.length > 0 ? t('safety.summary.hazards', { count: hazards.length }) : t('safety.summary.none')}
+      title={
+        hazards.length > 0 ? t('safety.summary.hazards', { count: hazards.length }) : t('safety.summary.none')
+      }
       subtitle={justFinished && hazards.length > 0 ? t('safety.summary.onPlan') : undefined}
-      footer={justFinished && <>{toPlan}{toRooms}</>}
+      footer={
+        justFinished && (
+          <>
+            {toPlan}
+            {toRooms}
+          </>
+        )
+      }
     >
       {justFinished && hazards.length === 0 && (
         <Notice
@@ -53,7 +75,11 @@ export function CheckSummaryScreen({ navigation, route }: ScreenProps<'CheckSumm
       {hazards.length > 0 && (
         <RowGroup>
           {hazards.map(({ question, fix }) =>
-            fix ? <FixRow key={question.id} fix={fix} /> : <Row key={question.id} icon="tool" title={question.fix} />,
+            fix ? (
+              <FixRow key={question.id} fix={fix} />
+            ) : (
+              <Row key={question.id} icon="tool" title={question.fix} />
+            ),
           )}
         </RowGroup>
       )}
@@ -75,7 +101,12 @@ export function CheckSummaryScreen({ navigation, route }: ScreenProps<'CheckSumm
       {!justFinished && check.photoKey && <CheckPhotos checkId={checkId} />}
       <AnswerList checkId={checkId} answers={answers} canChange={justFinished} />
       {justFinished && (
-        <Button variant="outline" icon="plus" label={t('safety.own.add')} onPress={() => navigation.navigate('OwnFix', { roomId })} />
+        <Button
+          variant="outline"
+          icon="plus"
+          label={t('safety.own.add')}
+          onPress={() => navigation.navigate('OwnFix', { roomId })}
+        />
       )}
     </Screen>
   );

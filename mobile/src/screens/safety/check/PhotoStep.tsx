@@ -22,7 +22,12 @@ export function PhotoStep({ checkId, onBack, onDone }: PhotoStepProps): ReactEle
       subtitle={t(hasPhoto ? 'safety.check.photo.look' : 'safety.check.photo.why')}
       onBack={onBack}
       scrollKey={String(hasPhoto)}
-      footer={<Button label={t(hasPhoto ? 'safety.check.photo.next' : 'safety.check.photo.skip')} onPress={onDone} />}
+      footer={
+        <Button
+          label={t(hasPhoto ? 'safety.check.photo.next' : 'safety.check.photo.skip')}
+          onPress={onDone}
+        />
+      }
     >
       <CheckPhotos checkId={checkId} />
     </Screen>

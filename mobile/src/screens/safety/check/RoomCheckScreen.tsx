@@ -1,5 +1,10 @@
 import {
-  type CheckAnswers, type CheckEntry, checkIdToOpen, questionsOfRoom, resumeIndex, roomIdOfCheck,
+  type CheckAnswers,
+  type CheckEntry,
+  checkIdToOpen,
+  questionsOfRoom,
+  resumeIndex,
+  roomIdOfCheck,
 } from '@home-safety/domain';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -48,7 +53,9 @@ function Steps({ checkId, answers }: { checkId: string; answers: CheckAnswers })
       onBack={back}
       onAnswered={() => setIndex(index + 1)}
     >
-      {index > 0 && <Button variant="tinted" icon="pause" label={t('safety.check.later')} onPress={navigation.goBack} />}
+      {index > 0 && (
+        <Button variant="tinted" icon="pause" label={t('safety.check.later')} onPress={navigation.goBack} />
+      )}
     </QuestionStep>
   );
 }

@@ -10,7 +10,13 @@ import { HelperTag } from '../../help/HelperTag';
 import { roomName } from '../roomWords';
 
 /** A question answered Not sure, and what came of it once it is answered. */
-export function SecondLookCard({ overview, question }: { overview: RoomOverview; question: SafetyQuestion }): ReactElement {
+export function SecondLookCard({
+  overview,
+  question,
+}: {
+  overview: RoomOverview;
+  question: SafetyQuestion;
+}): ReactElement {
   const navigation = useNavigation();
   const checkId = (overview.unfinished ?? overview.lastCheck)?.id ?? '';
   const value = useAnswers(checkId)?.get(question.id)?.value;
@@ -24,7 +30,11 @@ export function SecondLookCard({ overview, question }: { overview: RoomOverview;
       </Stack>
       {value === 'yes' || value === 'no' ? (
         <>
-          <Notice tone="green" icon="check" message={t(value === 'yes' ? 'safety.look.added' : 'safety.look.fine')} />
+          <Notice
+            tone="green"
+            icon="check"
+            message={t(value === 'yes' ? 'safety.look.added' : 'safety.look.fine')}
+          />
           <CloseRequestOffer kind="look" id={id} outcome="done" />
         </>
       ) : (

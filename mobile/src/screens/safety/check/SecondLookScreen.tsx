@@ -21,7 +21,11 @@ function SecondLooks({ overviews }: { overviews: readonly RoomOverview[] }): Rea
   );
   return (
     <Screen title={t('safety.look.title')} subtitle={cards.length > 0 ? t('safety.look.intro') : undefined}>
-      {cards.length > 0 ? cards : <NothingYet icon="eye" title={t('safety.look.none')} message={t('safety.look.noneHint')} />}
+      {cards.length > 0 ? (
+        cards
+      ) : (
+        <NothingYet icon="eye" title={t('safety.look.none')} message={t('safety.look.noneHint')} />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,10 @@ import { useAppStore } from '../../../store/hooks';
 import { finishFix, saveAnswer, selectFixes } from '../../../store/safety';
 
 /** Saves an answer, and after a No asks about a fix that is still open. Resolves to whether to move on. */
-export function useAnswering(checkId: string, question: SafetyQuestion): (value: AnswerValue) => Promise<boolean> {
+export function useAnswering(
+  checkId: string,
+  question: SafetyQuestion,
+): (value: AnswerValue) => Promise<boolean> {
   const store = useAppStore();
   const confirm = useConfirm();
   const isSaving = useRef(false);

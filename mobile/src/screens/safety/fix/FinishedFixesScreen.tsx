@@ -16,7 +16,13 @@ export function FinishedFixesScreen(): ReactElement {
       items={finished}
       keyOf={(fix) => fix.id}
       renderItem={(fix) => <FinishedFixCard fix={fix} />}
-      empty={<NothingYet icon="check-circle" title={t('safety.finished.empty')} message={t('safety.finished.emptyHint')} />}
+      empty={
+        <NothingYet
+          icon="check-circle"
+          title={t('safety.finished.empty')}
+          message={t('safety.finished.emptyHint')}
+        />
+      }
     />
   );
 }

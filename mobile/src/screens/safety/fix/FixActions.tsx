@@ -19,7 +19,11 @@ const FINISHES = {
   dismissed: { label: t('safety.fix.dismiss'), icon: 'x', variant: 'outline' },
 } as const;
 
-export function FinishButton({ fix, room, status }: ActionProps & { status: keyof typeof FINISHES }): ReactElement {
+export function FinishButton({
+  fix,
+  room,
+  status,
+}: ActionProps & { status: keyof typeof FINISHES }): ReactElement {
   const dispatch = useAppDispatch();
   const look = FINISHES[status];
   const finish = async (): Promise<void> => {
@@ -45,7 +49,13 @@ export function AfterFinishing({ fix, room }: ActionProps): ReactElement {
     <>
       <CloseRequestOffer kind="fix" id={fix.id} outcome={fix.status === 'done' ? 'done' : 'withdraw'} />
       {canUndoFix(fix, now) && (
-        <Button variant="outline" icon="rotate-ccw" label={t('common.undo')} name={actionName(t('common.undo'), fix, room)} onPress={undo} />
+        <Button
+          variant="outline"
+          icon="rotate-ccw"
+          label={t('common.undo')}
+          name={actionName(t('common.undo'), fix, room)}
+          onPress={undo}
+        />
       )}
     </>
   );

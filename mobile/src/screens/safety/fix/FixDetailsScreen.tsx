@@ -50,10 +50,21 @@ export function FixDetailsScreen({ navigation, route }: ScreenProps<'FixDetails'
         <Card>
           <Text color="quiet">{t('safety.fix.place', { priority, count })}</Text>
           {count > 1 && (
-            <Button variant="tinted" icon="chevrons-up" label={t('safety.fix.toTop')} disabled={priority === 1} onPress={moveToTop} />
+            <Button
+              variant="tinted"
+              icon="chevrons-up"
+              label={t('safety.fix.toTop')}
+              disabled={priority === 1}
+              onPress={moveToTop}
+            />
           )}
           {fix.questionId === null && (
-            <Button variant="tinted" icon="edit-2" label={t('safety.fix.edit')} onPress={() => navigation.navigate('OwnFix', { fixId })} />
+            <Button
+              variant="tinted"
+              icon="edit-2"
+              label={t('safety.fix.edit')}
+              onPress={() => navigation.navigate('OwnFix', { fixId })}
+            />
           )}
           <FinishButton fix={fix} room={room} status="dismissed" />
         </Card>

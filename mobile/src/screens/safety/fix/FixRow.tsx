@@ -11,9 +11,16 @@ export function FixRow({ fix, room }: { fix: Fix; room?: string }): ReactElement
   const navigation = useNavigation();
   const today = useToday();
   const isOpen = fix.status === 'open';
-  const name = [fix.title, room, isOpen ? dangerWords(fix) : fixStatusWords(fix, today)].filter(Boolean).join(', ');
+  const name = [fix.title, room, isOpen ? dangerWords(fix) : fixStatusWords(fix, today)]
+    .filter(Boolean)
+    .join(', ');
   return (
-    <Row title={fix.title} detail={room} name={name} onPress={() => navigation.navigate('FixDetails', { fixId: fix.id })}>
+    <Row
+      title={fix.title}
+      detail={room}
+      name={name}
+      onPress={() => navigation.navigate('FixDetails', { fixId: fix.id })}
+    >
       {isOpen ? <DangerTag fix={fix} /> : <StatusTag fix={fix} />}
     </Row>
   );

@@ -17,5 +17,9 @@ export function DoerTag({ fix }: { fix: Fix }): ReactElement | null {
 
 export function StatusTag({ fix }: { fix: Fix }): ReactElement {
   const label = fixStatusWords(fix, useToday());
-  return fix.status === 'done' ? <Tag tone="green" icon="check" label={label} /> : <Tag tone="neutral" label={label} />;
+  return fix.status === 'done' ? (
+    <Tag tone="green" icon="check" label={label} />
+  ) : (
+    <Tag tone="neutral" label={label} />
+  );
 }

@@ -28,7 +28,13 @@ export const CheckRow = memo(function CheckRow({ check }: { check: CompletedChec
         onPress={() => navigation.navigate('CheckSummary', { checkId: check.id })}
       >
         <Text>{found}</Text>
-        {fixed && <Tag label={fixed} tone={done > 0 ? 'green' : 'neutral'} icon={done === hazards ? 'check' : undefined} />}
+        {fixed && (
+          <Tag
+            label={fixed}
+            tone={done > 0 ? 'green' : 'neutral'}
+            icon={done === hazards ? 'check' : undefined}
+          />
+        )}
       </Row>
     </RowGroup>
   );

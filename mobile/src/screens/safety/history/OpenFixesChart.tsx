@@ -16,7 +16,9 @@ function sentenceOf(counts: readonly OpenFixCount[], today: string): string {
   const count = counts.at(-1)?.open ?? 0;
   const peak = counts.reduce((most, each) => (each.open >= most.open ? each : most));
   const now = t('safety.history.today', { count });
-  return peak.open > count ? `${now} ${t('safety.history.peak', { count: peak.open, day: monthDay(peak.day, today) })}` : now;
+  return peak.open > count
+    ? `${now} ${t('safety.history.peak', { count: peak.open, day: monthDay(peak.day, today) })}`
+    : now;
 }
 
 export function OpenFixesChart({ fixes }: { fixes: readonly Fix[] }): ReactElement {
@@ -37,7 +39,9 @@ export function OpenFixesChart({ fixes }: { fixes: readonly Fix[] }): ReactEleme
         endLabel={t('common.time.today')}
         description={`${t('safety.history.chart')}. ${sentence}`}
       />
-      {all.length > MONTH && <Choices label={t('safety.history.range')} options={RANGES} value={range} onChange={setRange} />}
+      {all.length > MONTH && (
+        <Choices label={t('safety.history.range')} options={RANGES} value={range} onChange={setRange} />
+      )}
     </Card>
   );
 }

@@ -16,7 +16,10 @@ export function SafetyHistoryScreen({ navigation }: ScreenProps<'SafetyHistory'>
   if (!completed) return <Reading title={t('safety.history.title')} />;
 
   const { open, done } = fixTotals(fixes);
-  const progress = open + done > 0 ? t('safety.history.progress', { done, count: open + done }) : t('safety.history.noFixes');
+  const progress =
+    open + done > 0
+      ? t('safety.history.progress', { done, count: open + done })
+      : t('safety.history.noFixes');
   return (
     <ListScreen
       title={t('safety.history.title')}

@@ -27,14 +27,21 @@ export function ActionPlanScreen({ navigation }: ScreenProps<'ActionPlan'>): Rea
   const [seen, setSeen] = useState(() => new Set(plan.map(({ id }) => id)));
   if (plan.some(({ id }) => !seen.has(id))) setSeen(new Set([...seen, ...plan.map(({ id }) => id)]));
 
-  const listed = inPlanOrder(fixes.filter((fix) => seen.has(fix.id) && !fix.successorId), order);
+  const listed = inPlanOrder(
+    fixes.filter((fix) => seen.has(fix.id) && !fix.successorId),
+    order,
+  );
   const shown = listed.slice(0, limit);
   const hidden = listed.length - shown.length;
   const recent = finishedFixes(fixes.filter((fix) => canUndoFix(fix, now) && !seen.has(fix.id)));
   const intro = plan.length > 0 ? t('safety.plan.intro', { count: plan.length }) : t('safety.plan.allDone');
 
   return (
-    <Screen title={t('safety.plan.title')} subtitle={listed.length > 0 ? intro : undefined} scrollRef={scrollRef}>
+    <Screen
+      title={t('safety.plan.title')}
+      subtitle={listed.length > 0 ? intro : undefined}
+      scrollRef={scrollRef}
+    >
       {listed.length === 0 ? (
         <NothingYet icon="tool" title={t('safety.plan.empty')} message={t('safety.plan.emptyHint')}>
           <Button icon="search" label={t('safety.plan.check')} onPress={() => navigation.popTo('Rooms')} />
@@ -50,7 +57,12 @@ export function ActionPlanScreen({ navigation }: ScreenProps<'ActionPlan'>): Rea
           <Text color="quiet" align="center">
             {t('safety.plan.showing', { shown: shown.length, count: listed.length })}
           </Text>
-          <Button variant="outline" icon="chevron-down" label={t('safety.plan.more', { count: Math.min(hidden, PAGE) })} onPress={() => setLimit(limit + PAGE)} />
+          <Button
+            variant="outline"
+            icon="chevron-down"
+            label={t('safety.plan.more', { count: Math.min(hidden, PAGE) })}
+            onPress={() => setLimit(limit + PAGE)}
+          />
         </>
       )}
       {recent.length > 0 && <Heading kind="section">{t('safety.plan.recent')}</Heading>}

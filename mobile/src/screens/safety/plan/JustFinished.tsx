@@ -5,7 +5,15 @@ import { t } from '../../../i18n';
 import { AfterFinishing } from '../fix/FixActions';
 
 /** As tall as the open card that it replaces, so that nothing moves under the finger. */
-export function JustFinished({ fix, room, height }: { fix: Fix; room: string; height: number | undefined }): ReactElement {
+export function JustFinished({
+  fix,
+  room,
+  height,
+}: {
+  fix: Fix;
+  room: string;
+  height: number | undefined;
+}): ReactElement {
   const styles = useStyles();
   const isDone = fix.status === 'done';
   return (

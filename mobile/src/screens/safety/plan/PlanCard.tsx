@@ -4,7 +4,16 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import {
-  Button, Card, Icon, Inline, makeStyles, Pair, Stack, Text, Touchable, useTheme,
+  Button,
+  Card,
+  Icon,
+  Inline,
+  makeStyles,
+  Pair,
+  Stack,
+  Text,
+  Touchable,
+  useTheme,
 } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
@@ -26,14 +35,21 @@ interface PlanCardProps {
 }
 
 // The number and the Up and Down buttons each read their own state: a tap renumbers cards without redrawing them.
-export const PlanCard = memo(function PlanCard({ fixId, heights, onShift }: PlanCardProps): ReactElement | null {
+export const PlanCard = memo(function PlanCard({
+  fixId,
+  heights,
+  onShift,
+}: PlanCardProps): ReactElement | null {
   const fix = useFix(fixId);
   const nameOf = useRoomNamer();
   if (!fix) return null;
   const room = nameOf(fix.roomId);
   if (fix.status !== 'open') return <JustFinished fix={fix} room={room} height={heights.get(fixId)} />;
   return (
-    <Card testID="open-fix" onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && heights.set(fixId, layout.height)}>
+    <Card
+      testID="open-fix"
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && heights.set(fixId, layout.height)}
+    >
       <CardTop fix={fix} room={room} />
       <Inline wrap gap="sm">
         <DangerTag fix={fix} />
@@ -53,7 +69,11 @@ function CardTop({ fix, room }: { fix: Fix; room: string }): ReactElement {
   const styles = useStyles();
   const more = t(fix.questionId ? 'safety.plan.steps' : 'safety.plan.details');
   const words = (
-    <Touchable role="button" name={`${fix.title}, ${room}, ${more}`} onPress={() => navigation.navigate('FixDetails', { fixId: fix.id })}>
+    <Touchable
+      role="button"
+      name={`${fix.title}, ${room}, ${more}`}
+      onPress={() => navigation.navigate('FixDetails', { fixId: fix.id })}
+    >
       <Text variant="heading" beside={isLargeText ? 0 : 110}>
         {fix.title}
       </Text>
@@ -100,8 +120,22 @@ function MoveButtons({ fix, room, onShift }: { fix: Fix; room: string; onShift: 
   const [up, down] = [t('safety.plan.up'), t('safety.plan.down')];
   return (
     <Pair>
-      <Button variant="tinted" icon="arrow-up" label={up} name={actionName(up, fix, room)} disabled={isFirst} onPress={() => onShift(fix.id, -1)} />
-      <Button variant="tinted" icon="arrow-down" label={down} name={actionName(down, fix, room)} disabled={isLast} onPress={() => onShift(fix.id, 1)} />
+      <Button
+        variant="tinted"
+        icon="arrow-up"
+        label={up}
+        name={actionName(up, fix, room)}
+        disabled={isFirst}
+        onPress={() => onShift(fix.id, -1)}
+      />
+      <Button
+        variant="tinted"
+        icon="arrow-down"
+        label={down}
+        name={actionName(down, fix, room)}
+        disabled={isLast}
+        onPress={() => onShift(fix.id, 1)}
+      />
     </Pair>
   );
 }

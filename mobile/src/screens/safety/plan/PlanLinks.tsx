@@ -8,8 +8,17 @@ export const PlanLinks = memo(function PlanLinks(): ReactElement {
   return (
     <RowGroup>
       <Row icon="plus" title={t('safety.own.add')} onPress={() => navigation.navigate('OwnFix')} />
-      <Row icon="check-circle" tone="green" title={t('safety.finished.title')} onPress={() => navigation.navigate('FinishedFixes')} />
-      <Row icon="trending-down" title={t('safety.history.title')} onPress={() => navigation.navigate('SafetyHistory')} />
+      <Row
+        icon="check-circle"
+        tone="green"
+        title={t('safety.finished.title')}
+        onPress={() => navigation.navigate('FinishedFixes')}
+      />
+      <Row
+        icon="trending-down"
+        title={t('safety.history.title')}
+        onPress={() => navigation.navigate('SafetyHistory')}
+      />
     </RowGroup>
   );
 });

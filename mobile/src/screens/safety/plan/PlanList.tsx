@@ -31,7 +31,9 @@ export function PlanList({ fixIds, scrollRef, onNeedsMore }: PlanListProps): Rea
   const announcePlace = useCallback(
     (fixId: string) => {
       const state = store.getState();
-      announce(t('safety.plan.moved', { priority: selectPriority(state, fixId), count: selectPlan(state).length }));
+      announce(
+        t('safety.plan.moved', { priority: selectPriority(state, fixId), count: selectPlan(state).length }),
+      );
     },
     [store],
   );
@@ -52,7 +54,12 @@ export function PlanList({ fixIds, scrollRef, onNeedsMore }: PlanListProps): Rea
     [announcePlace, gap, heights, offset, onNeedsMore, scrollRef, store],
   );
 
-  const drop = async ({ key, data, fromIndex, toIndex }: SortableGridDragEndParams<string>): Promise<void> => {
+  const drop = async ({
+    key,
+    data,
+    fromIndex,
+    toIndex,
+  }: SortableGridDragEndParams<string>): Promise<void> => {
     if (fromIndex === toIndex) return;
     const openIds = data.filter((id) => selectPriority(store.getState(), id) > 0);
     if (await store.dispatch(placeFix(key, openIds.indexOf(key) + 1))) announcePlace(key);

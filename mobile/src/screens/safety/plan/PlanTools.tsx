@@ -25,14 +25,25 @@ export const PlanTools = memo(function PlanTools({ canSort }: { canSort: boolean
     <>
       <Pair>
         {canSort && <Button variant="tinted" label={t('safety.plan.suggest')} onPress={suggest} />}
-        <Button variant="tinted" label={t('safety.print.title')} onPress={() => navigation.navigate('PrintPlan')} />
+        <Button
+          variant="tinted"
+          label={t('safety.print.title')}
+          onPress={() => navigation.navigate('PrintPlan')}
+        />
       </Pair>
       {before === 'same' && <Notice live message={t('safety.plan.alreadySuggested')} />}
       {before && before !== 'same' && (
         <Notice
           live
           message={t('safety.plan.suggested')}
-          actions={[{ label: t('common.undo'), name: t('safety.plan.suggestUndo'), icon: 'rotate-ccw', onPress: () => undo(before) }]}
+          actions={[
+            {
+              label: t('common.undo'),
+              name: t('safety.plan.suggestUndo'),
+              icon: 'rotate-ccw',
+              onPress: () => undo(before),
+            },
+          ]}
         />
       )}
     </>

@@ -30,7 +30,13 @@ export function PrintPlanScreen(): ReactElement {
   return (
     <Screen title={t('safety.print.title')} subtitle={t('safety.print.intro', { count: plan.length })}>
       <Card>
-        <Choices stacked label={t('safety.print.arrange')} options={ARRANGEMENTS} value={byRoom} onChange={setByRoom} />
+        <Choices
+          stacked
+          label={t('safety.print.arrange')}
+          options={ARRANGEMENTS}
+          value={byRoom}
+          onChange={setByRoom}
+        />
       </Card>
       <PrintoutButtons printout={() => planPrintout({ plan, nameOf, byRoom, owner, today })} />
     </Screen>

@@ -16,7 +16,10 @@ interface PlanPage {
 function linesOf(fix: Fix): string[] {
   const question = safetyQuestion(fix.questionId);
   if (!question) return [];
-  const who = t('safety.print.who', { who: t(`safety.print.doer.${question.doer}`), size: t(`safety.size.${question.size}`) });
+  const who = t('safety.print.who', {
+    who: t(`safety.print.doer.${question.doer}`),
+    size: t(`safety.size.${question.size}`),
+  });
   return [dangerWords(fix) ?? [], who, question.steps].flat();
 }
 

@@ -4,7 +4,13 @@ import { Button, Card, Heading, IconSquare, Inline, Stack, Text } from '../../..
 import { t } from '../../../i18n';
 import { ROOM_ICONS, roomName } from '../roomWords';
 
-export function NextRoomCard({ next, onOpen }: { next: NextRoom; onOpen: (roomId: string) => void }): ReactElement {
+export function NextRoomCard({
+  next,
+  onOpen,
+}: {
+  next: NextRoom;
+  onOpen: (roomId: string) => void;
+}): ReactElement {
   const { room, unfinished, answered } = next.overview;
   const count = questionsOfRoom(room.id).length;
   const label = t(unfinished ? 'safety.rooms.continue' : 'safety.rooms.start');
@@ -18,11 +24,18 @@ export function NextRoomCard({ next, onOpen }: { next: NextRoom; onOpen: (roomId
         <Stack grow gap="xs">
           <Heading>{roomName(room)}</Heading>
           <Text color="quiet">
-            {unfinished ? t('safety.rooms.progress', { answered, count }) : t('safety.rooms.questions', { count })}
+            {unfinished
+              ? t('safety.rooms.progress', { answered, count })
+              : t('safety.rooms.questions', { count })}
           </Text>
         </Stack>
       </Inline>
-      <Button icon="arrow-right" label={label} name={`${label}: ${roomName(room)}`} onPress={() => onOpen(room.id)} />
+      <Button
+        icon="arrow-right"
+        label={label}
+        name={`${label}: ${roomName(room)}`}
+        onPress={() => onOpen(room.id)}
+      />
     </Card>
   );
 }

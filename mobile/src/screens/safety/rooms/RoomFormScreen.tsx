@@ -1,5 +1,12 @@
 import {
-  addedRoomId, allRooms, ROOM_TYPES, roomById, roomKind, roomLabelSchema, type RoomType, tidyLine,
+  addedRoomId,
+  allRooms,
+  ROOM_TYPES,
+  roomById,
+  roomKind,
+  roomLabelSchema,
+  type RoomType,
+  tidyLine,
 } from '@home-safety/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, Card, Choices, Field, Screen, Text, useLeaveGuard } from '../../../components';
@@ -51,7 +58,13 @@ export function RoomFormScreen({ navigation, route }: ScreenProps<'RoomForm'>): 
     >
       <Card>
         {!room && (
-          <Choices label={t('safety.roomForm.type')} options={TYPE_CHOICES} value={type} onChange={setType} error={type ? undefined : errors.type} />
+          <Choices
+            label={t('safety.roomForm.type')}
+            options={TYPE_CHOICES}
+            value={type}
+            onChange={setType}
+            error={type ? undefined : errors.type}
+          />
         )}
         <Field
           label={t('safety.roomForm.name')}

@@ -11,19 +11,30 @@ function tagsOf({ unfinished, openFixes, unsure, clear }: RoomOverview): TagProp
   const tags: TagProps[] = [];
   if (unfinished) tags.push({ label: t('safety.rooms.continue'), icon: 'play' });
   if (openFixes > 0) tags.push({ label: t('safety.openFixes', { count: openFixes }), tone: 'amber' });
-  if (unsure.length > 0) tags.push({ label: t('safety.rooms.unsure', { count: unsure.length }), tone: 'neutral' });
+  if (unsure.length > 0)
+    tags.push({ label: t('safety.rooms.unsure', { count: unsure.length }), tone: 'neutral' });
   if (clear && !unfinished) tags.push({ label: t('safety.rooms.clear'), tone: 'green', icon: 'check' });
   return tags;
 }
 
 function detailOf({ room, lastCheck }: RoomOverview, today: Day): string {
   if (lastCheck?.completedAt)
-    return t('safety.rooms.checked', { day: dayInWords(dayOf(lastCheck.completedAt), today, { midSentence: true }) });
+    return t('safety.rooms.checked', {
+      day: dayInWords(dayOf(lastCheck.completedAt), today, { midSentence: true }),
+    });
   const unchecked = t('safety.rooms.unchecked');
-  return room.id === 'whole_home' || room.id === 'other' ? `${t(`safety.rooms.hint.${room.id}`)}. ${unchecked}` : unchecked;
+  return room.id === 'whole_home' || room.id === 'other'
+    ? `${t(`safety.rooms.hint.${room.id}`)}. ${unchecked}`
+    : unchecked;
 }
 
-export function RoomRow({ overview, onOpen }: { overview: RoomOverview; onOpen: (roomId: string) => void }): ReactElement {
+export function RoomRow({
+  overview,
+  onOpen,
+}: {
+  overview: RoomOverview;
+  onOpen: (roomId: string) => void;
+}): ReactElement {
   const { room } = overview;
   const title = roomName(room);
   const detail = detailOf(overview, useToday());

@@ -41,8 +41,16 @@ export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>): ReactElement 
         <Row icon="plus" title={t('safety.rooms.add')} onPress={() => navigation.navigate('RoomForm')} />
       </RowGroup>
       <RowGroup>
-        <Row icon="trending-down" title={t('safety.history.title')} onPress={() => navigation.navigate('SafetyHistory')} />
-        <Row icon="edit-2" title={t('safety.rooms.change')} onPress={() => navigation.navigate('RoomNames')} />
+        <Row
+          icon="trending-down"
+          title={t('safety.history.title')}
+          onPress={() => navigation.navigate('SafetyHistory')}
+        />
+        <Row
+          icon="edit-2"
+          title={t('safety.rooms.change')}
+          onPress={() => navigation.navigate('RoomNames')}
+        />
       </RowGroup>
     </Screen>
   );

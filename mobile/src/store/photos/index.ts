@@ -1,0 +1,2 @@
+export * from './keeping';
+export { uploadPhoto } from './sending';
