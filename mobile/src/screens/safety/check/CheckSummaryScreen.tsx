@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectFixes, useAllChecks, useAnswers, useRoomOverviews } from '../../../store/safety';
 import { monthDay } from '../../../utils';
-import { CloseRequestOffer } from '../../help/CloseRequestOffer';
+import { CloseRequestOffer } from '../../help/onFix';
 import { FinishedFixCard } from '../fix/FinishedFixCard';
 import { FixRow } from '../fix/FixRow';
 import { Reading } from '../Reading';

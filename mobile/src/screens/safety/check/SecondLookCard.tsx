@@ -4,9 +4,7 @@ import type { ReactElement } from 'react';
 import { Button, Card, Heading, Notice, Stack, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { useAnswers } from '../../../store/safety';
-import { AskForHelp } from '../../help/AskForHelp';
-import { CloseRequestOffer } from '../../help/CloseRequestOffer';
-import { HelperTag } from '../../help/HelperTag';
+import { AskForHelp, CloseRequestOffer, HelperTag } from '../../help/onFix';
 import { roomName } from '../roomWords';
 
 /** A question answered Not sure, and what came of it once it is answered. */

@@ -5,8 +5,7 @@ import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { finishFix, reopenFix } from '../../../store/safety';
 import { announce, useNow } from '../../../utils';
-import { AskForHelp } from '../../help/AskForHelp';
-import { CloseRequestOffer } from '../../help/CloseRequestOffer';
+import { AskForHelp, CloseRequestOffer } from '../../help/onFix';
 import { actionName } from './fixWords';
 
 interface ActionProps {

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { placeFix, selectPlan, selectPriority, useFix } from '../../../store/safety';
 import { announce } from '../../../utils';
-import { HelperTag } from '../../help/HelperTag';
+import { HelperTag } from '../../help/onFix';
 import { useRoomNamer } from '../roomWords';
 import { AfterFinishing, AskAboutFix, FinishButton } from './FixActions';
 import { FixPhotos } from './FixPhotos';

@@ -18,7 +18,7 @@ import {
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPlan, selectPriority, useFix } from '../../../store/safety';
-import { HelperTag } from '../../help/HelperTag';
+import { HelperTag } from '../../help/onFix';
 import { AskAboutFix, FinishButton } from '../fix/FixActions';
 import { DangerTag, DoerTag } from '../fix/FixTags';
 import { actionName } from '../fix/fixWords';
