@@ -7,7 +7,8 @@ export const photosStrings = {
   'photos.remove.message': 'It will be deleted, also for anyone you shared it with.',
   'photos.remove.cancel': 'Keep it',
   'photos.replace.title': 'Replace this photo?',
-  'photos.replace.message': 'Once you have a new one, this one will be deleted, also for anyone you shared it with.',
+  'photos.replace.message':
+    'Once you have a new one, this one will be deleted, also for anyone you shared it with.',
   'photos.replace.confirm': 'Replace it',
   'photos.saving': 'Getting the photo…',
   'photos.loading': 'Loading the photo…',

@@ -87,7 +87,6 @@ export const safetyStrings = {
   'safety.look.fine': 'You said No. There is nothing to fix.',
   'safety.look.none': 'Nothing to look at again',
   'safety.look.noneHint': 'Questions you answer with Not sure wait for you here.',
-  'safety.look.request': 'Take a look: {question}',
 
   'safety.plan.title': 'Action plan',
   'safety.plan.intro': { one: '1 open fix.', other: '{count} open fixes. Start with the top one.' },

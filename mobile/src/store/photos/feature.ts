@@ -11,6 +11,7 @@ export const photosFeature: StoreFeature = {
   countUnsent: ({ photos }) => waitingKeys(photos).length + photos.removing.length,
   erase:
     () =>
-    (_, __, { accountId }) =>
-      photoFolderOf(accountId).erase(),
+    async (_, __, { accountId }) => {
+      await photoFolderOf(accountId).erase();
+    },
 };

@@ -32,8 +32,12 @@ export function removePhoto(key: string): AppThunk<Promise<void>> {
   return async (dispatch, _, { accountId, flush, report }) => {
     dispatch(photoRemoved(key));
     await flush();
-    await photoFolderOf(accountId).remove(key).catch(report);
     void dispatch(sendNow());
+    try {
+      await photoFolderOf(accountId).remove(key);
+    } catch (error) {
+      report(error);
+    }
   };
 }
 

@@ -47,8 +47,7 @@ export function SecondLookCard({
           />
           <AskForHelp
             subject={{ kind: 'look', id, room, steps: [question.why], urgent: question.danger !== undefined }}
-            title={t('safety.look.request', { question: question.ask })}
-            photoKey={null}
+            title={question.ask}
           />
         </>
       )}
