@@ -4,6 +4,7 @@ import { Eye, EyeOff } from 'react-feather';
 import { useFormContext } from 'react-hook-form';
 import { t } from '../i18n';
 import { Button } from './Button';
+import { Wrappable } from './Wrappable';
 
 type FieldProps = ComponentProps<'input'> & { name: string; label: string; hint?: string };
 
@@ -42,7 +43,7 @@ export function Field({ name, label, hint, ...rest }: FieldProps): ReactElement 
       )}
       {error && (
         <p id={`${id}-error`} className="error" role="alert">
-          {error}
+          <Wrappable text={error} />
         </p>
       )}
     </div>

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ArrowLeft } from 'react-feather';
 import { t } from '../i18n';
 import { LinkButton } from './Button';
+import { Wrappable } from './Wrappable';
 
 interface PageProps {
   title: string;
@@ -30,7 +31,11 @@ export function Page({ title, lead, back, children }: PageProps): ReactElement {
         <h1 ref={heading} tabIndex={-1}>
           {title}
         </h1>
-        {lead && <p className="quiet">{lead}</p>}
+        {lead && (
+          <p className="quiet">
+            <Wrappable text={lead} />
+          </p>
+        )}
       </div>
       {children}
     </main>

@@ -4,3 +4,4 @@ export * from './Form';
 export * from './Layout';
 export * from './Notice';
 export * from './Page';
+export * from './Wrappable';

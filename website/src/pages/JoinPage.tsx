@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { fetchAccount, signOut } from '../api/account';
 import { problemOf } from '../api/client';
 import { acceptInvite, previewInvite } from '../api/invites';
-import { Button, Form, LinkButton, Notice, Page } from '../components';
+import { Button, Form, LinkButton, Notice, Page, Wrappable } from '../components';
 import { t } from '../i18n';
 import { SignInCard, SignUpCard } from './entryForms';
 import { OpenAppCard } from './OpenAppCard';
@@ -61,7 +61,9 @@ function Invitation({ code, invite, account }: OpenInvite): ReactElement {
       <p>{t('join.detail', names)}</p>
       {account ? (
         <div className="card">
-          <p>{t('account.signedInAs', { email: account.user.email })}</p>
+          <p>
+            <Wrappable text={t('account.signedInAs', { email: account.user.email })} />
+          </p>
           <Form schema={nothingToType} initial={{}} submit={{ label: t('join.accept') }} onSubmit={join} />
           <Button label={t('join.notMe')} variant="outline" onClick={() => signOut().then(revalidate)} />
         </div>

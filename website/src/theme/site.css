@@ -178,6 +178,9 @@ svg {
   color: inherit;
   font: inherit;
 }
+.input:focus-visible {
+  outline-offset: 0;
+}
 .input[aria-invalid='true'] {
   border-color: var(--red);
 }

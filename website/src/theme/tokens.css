@@ -29,8 +29,9 @@
   --radius-card: 22px;
   --target: 56px;
 
-  --body: 1.25rem;
-  --heading: 1.375rem;
+  /* Up to what the width can hold with words kept whole: 200% on a phone 320 wide. */
+  --body: clamp(20px, 1.25rem, max(40px, 12.5vw));
+  --heading: clamp(22px, 1.375rem, max(42px, 13vw));
   --title: max(var(--heading), min(2rem, 13vw));
 }
 
