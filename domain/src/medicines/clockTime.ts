@@ -32,3 +32,26 @@ export function instantOf(day: Day, time: ClockTime): number {
 export function weekdayOf(day: Day): number {
   return new Date(Date.parse(day)).getUTCDay();
 }
+
+/** A time as its form holds it. */
+export interface TypedTime {
+  hour: string;
+  minutes: string;
+  half: 'am' | 'pm' | null;
+}
+
+/** The time, or a message for each field at fault. AM or PM is never guessed, but 13 to 23 can only be PM. */
+export function readTypedTime(
+  typed: TypedTime,
+): { time: ClockTime; problems?: undefined } | { problems: Partial<Record<keyof TypedTime, string>> } {
+  const numberIn = (text: string): number => (/^\d{1,2}$/.test(text.trim()) ? Number(text) : NaN);
+  const hour = numberIn(typed.hour);
+  const minutes = typed.minutes.trim() ? numberIn(typed.minutes) : 0;
+  if (!(hour <= 23)) return { problems: { hour: 'Type an hour from 1 to 12.' } };
+  if (!(minutes <= 59)) return { problems: { minutes: 'Type minutes from 00 to 59.' } };
+  const implied = hour === 0 ? 'am' : hour > 12 ? 'pm' : null;
+  const half = typed.half ?? implied;
+  if (!half) return { problems: { half: 'Choose AM or PM.' } };
+  if (implied && half !== implied) return { problems: { hour: 'Type an hour from 1 to 12.' } };
+  return { time: clockTimeFrom(((hour % 12) + (half === 'pm' ? 12 : 0)) * 60 + minutes) };
+}

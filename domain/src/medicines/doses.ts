@@ -9,6 +9,8 @@ export const EARLY_MARK_MS = HOUR_MS;
 /** After this long unmarked, a dose gets its follow-up and is only ever asked about. */
 export const FOLLOW_UP_MS = HOUR_MS;
 
+const LAST_NIGHT_MS = 4 * HOUR_MS;
+
 export type DoseAnswer = 'taken' | 'skipped';
 
 export interface Dose {
@@ -27,7 +29,8 @@ export interface Dose {
   reminds: boolean;
 }
 
-export type DoseState = DoseAnswer | 'later' | 'due' | 'overdue' | 'notMarked';
+export type DoseTiming = 'later' | 'due' | 'overdue';
+export type DoseState = DoseAnswer | DoseTiming | 'notMarked';
 
 /** A day's doses by time, then name: those its schedules give, and those only the log still knows. */
 export function dosesOn({ medicines, logs }: MedicineRecords, day: Day): Dose[] {
@@ -90,8 +93,13 @@ export function compareNames(a: string, b: string): number {
 export function doseStateOf(dose: Dose, now: number): DoseState {
   if (dose.answer) return dose.answer;
   if (dose.day < dayOf(now)) return 'notMarked';
-  if (now < dose.dueAt - EARLY_MARK_MS) return 'later';
-  return now < dose.dueAt + FOLLOW_UP_MS ? 'due' : 'overdue';
+  return doseTimingOf(dose, now);
+}
+
+/** Where the clock stands against a dose, marked or not. */
+export function doseTimingOf({ dueAt }: Dose, now: number): DoseTiming {
+  if (now < dueAt - EARLY_MARK_MS) return 'later';
+  return now < dueAt + FOLLOW_UP_MS ? 'due' : 'overdue';
 }
 
 /** Yesterday's marks can still be corrected. Older ones stand. */
@@ -108,6 +116,16 @@ export function nextDose(records: MedicineRecords, now: number): Dose | undefine
     if (dose) return dose;
   }
   return undefined;
+}
+
+/** Today's doses, with those just either side of midnight: at 00:10 the dose on one's mind is last night's. */
+export function dosesAround(records: MedicineRecords, now: number): Dose[] {
+  const today = dayOf(now);
+  return [
+    ...dosesOn(records, shiftDay(today, -1)).filter((dose) => now - dose.dueAt < LAST_NIGHT_MS),
+    ...dosesOn(records, today),
+    ...dosesOn(records, shiftDay(today, 1)).filter((dose) => doseTimingOf(dose, now) === 'due'),
+  ];
 }
 
 export interface DoseTally {

@@ -12,7 +12,7 @@ import {
   type MedicineRecords,
   prescriptionNumberSchema,
 } from './kinds';
-import { EVERY_WEEKDAY, MAX_TIMES_A_DAY, type Routine, routineOf, withRoutine } from './schedule';
+import { EVERY_WEEKDAY, MAX_TIMES_A_DAY, type Routine, routineOf, timesUnder, withRoutine } from './schedule';
 
 export const HOW_OFTEN = ['daily', 'someDays', 'noReminders'] as const;
 export type HowOften = (typeof HOW_OFTEN)[number];
@@ -140,22 +140,20 @@ export function deleteMedicine(id: string): RecordEdit[] {
   return [editOf(medicineKind, id, { set: { removed: true } })];
 }
 
-/** Whether today's doses still follow an earlier schedule than the one the medicine now has. */
-export function changeStartsTomorrow(
+/** Today's times, when they still differ from the medicine's schedule because a change starts tomorrow. */
+export function timesKeptToday(
   medicine: Medicine,
   logs: MedicineRecords['logs'],
   now: number,
-): boolean {
+): ClockTime[] | null {
   const today = dayOf(now);
   const latest = medicine.schedule.at(-1);
-  if (!latest || latest.day < today) return false;
-  if (latest.day > today) return true;
-  const timesUnder = (schedule: Medicine['schedule'], from: MedicineRecords['logs']): ClockTime[] =>
-    dosesOn({ medicines: [{ ...medicine, schedule }], logs: from }, today)
-      .filter((dose) => dose.medicineId === medicine.id)
-      .map((dose) => dose.time);
-  const wholeDay = timesUnder([{ ...latest, time: '00:00' }], []);
-  return medicine.schedule.length > 1 && !sameValue(timesUnder(medicine.schedule, logs), wholeDay);
+  if (!latest || latest.day < today || (latest.day === today && medicine.schedule.length === 1)) return null;
+  const kept = dosesOn({ medicines: [medicine], logs }, today)
+    .filter((dose) => dose.medicineId === medicine.id)
+    .map((dose) => dose.time);
+  const wanted = timesUnder(latest, today).map(({ time }) => time);
+  return sameValue(kept, wanted) ? null : kept;
 }
 
 /** What saving would do, for reading back first. */
@@ -163,10 +161,10 @@ export function previewMedicine(
   records: MedicineRecords,
   { id, draft }: MedicineInput,
   now: number,
-): { next: Dose | undefined; startsTomorrow: boolean } {
+): { next: Dose | undefined; keptToday: ClockTime[] | null } {
   const medicine = medicineFrom(records, id, draft, now);
   return {
     next: nextDose({ medicines: [medicine], logs: records.logs }, now),
-    startsTomorrow: changeStartsTomorrow(medicine, records.logs, now),
+    keptToday: timesKeptToday(medicine, records.logs, now),
   };
 }

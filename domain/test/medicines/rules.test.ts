@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   BLANK_MEDICINE,
-  changeStartsTomorrow,
   clockTimeFrom,
   dayOf,
   doseKind,
@@ -14,7 +13,9 @@ import {
   medicineKind,
   namesakeOf,
   previewMedicine,
+  readTypedTime,
   routineOf,
+  timesKeptToday,
   withRoutine,
 } from '../../src';
 import { medicinesSample } from '../../src/samples/medicines';
@@ -46,7 +47,7 @@ describe('an edit', () => {
     const member = memberWith(before);
     member.save('a', { times: after }, mon(time));
     expect([member.timesOn(SUN), member.timesOn(MON), member.timesOn(TUE)]).toEqual([before, today, after]);
-    expect(changeStartsTomorrow(member.records.medicines[0], [], mon(time))).toBe(startsTomorrow);
+    expect(timesKeptToday(member.records.medicines[0], [], mon(time))).toEqual(startsTomorrow ? today : null);
   });
 
   test('adds no dose after one was taken early', () => {
@@ -63,7 +64,7 @@ describe('an edit', () => {
     const draft = { ...BLANK_MEDICINE, name: 'A', doseText: '5 mg', howOften: 'daily', times: ['10:00'] };
     expect(previewMedicine(member.records, { id: 'b', draft }, mon('09:01'))).toMatchObject({
       next: { dueAt: tue('10:00') },
-      startsTomorrow: true,
+      keptToday: [],
     });
   });
 
@@ -186,6 +187,19 @@ describe('the form', () => {
     ['times', { times: [1, 2, 3, 4, 5, 6, 7].map((hour) => `0${hour}:00`) }, 'up to 6'],
   ])('a bad %s says how to mend it', (field, changes, words) => {
     expect(medicineFieldProblem({ ...BLANK_MEDICINE, ...changes }, field)).toContain(words);
+  });
+
+  test.each([
+    ['12', '', 'am', { time: '00:00' }],
+    ['12', '30', 'pm', { time: '12:30' }],
+    [' 07', '5', 'pm', { time: '19:05' }],
+    ['20', '15', null, { time: '20:15' }],
+    ['8', '00', null, { problems: { half: 'Choose AM or PM.' } }],
+    ['20', '00', 'am', { problems: { hour: 'Type an hour from 1 to 12.' } }],
+    ['', '00', 'am', { problems: { hour: 'Type an hour from 1 to 12.' } }],
+    ['8', '75', 'am', { problems: { minutes: 'Type minutes from 00 to 59.' } }],
+  ])('reads the time "%s" "%s" %s', (hour, minutes, half, result) => {
+    expect(readTypedTime({ hour, minutes, half })).toEqual(result);
   });
 
   test('notices a name already on the list, whatever its case and spacing', () => {

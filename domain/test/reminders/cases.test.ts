@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
-  changeStartsTomorrow,
   clockTimeOf,
   DAY_MS,
   dayOf,
@@ -10,6 +9,7 @@ import {
   MAX_PENDING,
   medicineIdOfDose,
   nextDose,
+  timesKeptToday,
 } from '../../src';
 import { at } from '../medicines/member';
 import { Phone } from './phone';
@@ -252,7 +252,7 @@ describe('edits', () => {
     const phone = phoneWith({ a: ['16:00'] });
     act(phone, mon('15:00'), (now) => phone.save('a', { times: ['18:00'] }, now));
     expect(told(phone.passTo(mon('18:30')))).toEqual(['dose 18:00 a']);
-    expect(changeStartsTomorrow(phone.records.medicines[0], [], mon('15:00'))).toBe(false);
+    expect(timesKeptToday(phone.records.medicines[0], [], mon('15:00'))).toBeNull();
   });
 
   test('case 17: a taken dose that is moved later does not come again', () => {
@@ -260,7 +260,7 @@ describe('edits', () => {
     act(phone, mon('08:04'), (now) => phone.answer(dose('a'), now));
     act(phone, mon('09:00'), (now) => phone.save('a', { times: ['10:00'] }, now));
     const { medicines, logs } = phone.records;
-    expect(changeStartsTomorrow(medicines[0], logs, mon('09:00'))).toBe(true);
+    expect(timesKeptToday(medicines[0], logs, mon('09:00'))).toEqual(['08:00']);
     expect(phone.timesOn(MON)).toEqual(['08:00']);
     expect(phone.queue[0].at).toBe(tue('10:00'));
   });

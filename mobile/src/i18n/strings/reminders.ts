@@ -1,1 +1,46 @@
-export const remindersStrings = {} as const;
+export const remindersStrings = {
+  'reminders.dose.title': 'Medicine reminder',
+  'reminders.followUp.title': 'Just checking',
+  'reminders.question': {
+    one: 'Did you take your {time} medicine?',
+    other: 'Did you take your {time} medicines?',
+  },
+  'reminders.lastNotice.title': 'Please open Home Safety',
+  'reminders.lastNotice.message': 'This is your last medicine reminder until you open the app.',
+  'reminders.unlock': 'Unlock your phone to read this.',
+  'reminders.open': 'Open',
+  'reminders.channel.sound': 'Medicine reminders',
+  'reminders.channel.silent': 'Medicine reminders without sound',
+  'reminders.channel.help': 'Help board',
+
+  'reminders.heading': 'Reminders',
+  'reminders.next': 'Next reminder: {when}',
+  'reminders.noneSet': 'No reminder is set right now.',
+  'reminders.reach': 'They are set through {day}. Opening the app sets more.',
+  'reminders.onlyWhileOpen': 'In a browser, reminders come only while this page is open.',
+  'reminders.silent': 'Their sound is off. You can turn it on in Settings.',
+  'reminders.test.send': 'Send a test reminder',
+  'reminders.test.title': 'Test reminder',
+  'reminders.test.message': 'This is how a reminder looks. There is nothing to take.',
+  'reminders.test.coming': 'A test should come in about {seconds} seconds.',
+  'reminders.test.hint': 'If it does not, check Do Not Disturb and your notification settings.',
+  'reminders.test.failed': 'The test could not be set. Please try again.',
+
+  'reminders.ask.title': 'Turn on reminders?',
+  'reminders.ask.message': 'To remind you at medicine times, this app needs your OK to show notifications.',
+  'reminders.ask.allow': 'Turn on reminders',
+  'reminders.off.title': 'Reminders are off',
+  'reminders.off.message': 'This phone does not let the app show notifications, so it cannot remind you.',
+  'reminders.off.pageTitle': 'Reminders are off outside this page',
+  'reminders.off.pageMessage':
+    'You will see one only while looking at this page. To change that, allow notifications in your browser.',
+  'reminders.inexact.title': 'Reminders may come late',
+  'reminders.inexact.message': 'To get them on time, allow "Alarms & reminders" for this app.',
+  'reminders.failed.title': 'Some reminders could not be set',
+  'reminders.failed.message': 'Do not count on them until this message goes away.',
+  'reminders.openSettings': 'Open phone settings',
+  'reminders.zone.title': 'Your time zone changed',
+  'reminders.zone.message':
+    "Reminders follow this phone's clock. Ask a pharmacist about the timing of your medicines.",
+  'reminders.zone.restart': 'If the times here look wrong, close the app fully and open it again.',
+} as const;

@@ -1,5 +1,54 @@
-import type { ReactNode } from 'react';
+import {
+  dayOf,
+  type Dose,
+  dosesAround,
+  dosesOn,
+  doseTimingOf,
+  type MedicineRecords,
+  nextDose,
+} from '@home-safety/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Tile } from '../../components';
+import { t } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectMedicineRecords } from '../../store/medicines';
+import { selectReminderTrouble } from '../../store/reminders';
+import { clockTime, useNow } from '../../utils';
+import { whenInWords } from './words';
 
-export function HomeMedicinesTile(): ReactNode {
-  return null;
+function namesAt(records: MedicineRecords, dose: Dose): string {
+  const count = dosesOn(records, dose.day).filter((it) => it.dueAt === dose.dueAt && !it.answer).length;
+  return count > 1 ? t('medicines.home.several', { count }) : dose.name;
+}
+
+function summaryOf(records: MedicineRecords, now: number): string[] {
+  const { length: count } = records.medicines;
+  if (count === 0) return [t('medicines.home.none')];
+  const next = nextDose(records, now);
+  if (!next) return [t('medicines.home.listed', { count })];
+  const what = namesAt(records, next);
+  const when = next.day === dayOf(now) ? clockTime(next.dueAt) : whenInWords(next.dueAt, now);
+  const unmarked = dosesAround(records, now).filter(
+    (dose) => !dose.answer && doseTimingOf(dose, now) === 'overdue',
+  );
+  return [
+    t(next.dueAt <= now ? 'medicines.home.due' : 'medicines.home.next', { what, when }),
+    ...(unmarked.length > 0 ? [t('medicines.home.unmarked', { count: unmarked.length })] : []),
+  ];
+}
+
+export function HomeMedicinesTile(): ReactElement {
+  const navigation = useNavigation();
+  const records = useAppSelector(selectMedicineRecords);
+  const trouble = useAppSelector(selectReminderTrouble);
+  const warnings = trouble && trouble !== 'inexact' ? [t('medicines.home.checkReminders')] : [];
+  return (
+    <Tile
+      icon="bell"
+      title={t('medicines.title')}
+      detail={[...summaryOf(records, useNow()), ...warnings].join('\n')}
+      onPress={() => navigation.navigate('Medicines')}
+    />
+  );
 }

@@ -1,5 +1,24 @@
-import type { StoreFeature } from '../types';
+import { type Day, dayOf, MINUTE_MS } from '@home-safety/domain';
+import { watchResume } from '../../device/foreground';
+import type { AppStore, StoreFeature } from '../types';
+import { closePastDays } from './thunks';
 
 export const medicinesReducers = {};
 
-export const medicinesFeature: StoreFeature = {};
+function closeEachDay(store: AppStore): () => void {
+  let closedBefore: Day | undefined;
+  const check = (): void => {
+    const today = dayOf(Date.now());
+    if (today !== closedBefore) void store.dispatch(closePastDays());
+    closedBefore = today;
+  };
+  const interval = setInterval(check, MINUTE_MS);
+  const stopWatchingResume = watchResume(check);
+  check();
+  return () => {
+    clearInterval(interval);
+    stopWatchingResume();
+  };
+}
+
+export const medicinesFeature: StoreFeature = { start: closeEachDay };
