@@ -38,7 +38,7 @@ export const notifier: Notifier = {
     popups.delete(id);
     return memory.cancel(id);
   },
-  permission: async () => ({ allowed: isAllowed(), exact: true }),
+  permission: () => Promise.resolve({ allowed: isAllowed(), exact: true }),
   async askPermission() {
     if (hasPopups) await Notification.requestPermission();
   },

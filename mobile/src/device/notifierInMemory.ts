@@ -14,26 +14,30 @@ export interface NotifierInMemory extends Notifier {
 /** Records what is scheduled and fires it on demand: the stand-in for tests, and the heart of the web's form. */
 export function createNotifierInMemory(): NotifierInMemory {
   const shown = new Map<string, HeldNotice>();
-  let handle: (event: NoticeEvent) => Promise<void> = async () => undefined;
+  let handle: (event: NoticeEvent) => Promise<void> = () => Promise.resolve();
 
   const notifier: NotifierInMemory = {
     needsOpenPage: false,
     scheduled: new Map(),
     granted: { allowed: true, exact: true },
-    schedule: async (id, time, content) => void notifier.scheduled.set(id, { id, time, content }),
+    schedule(id, time, content) {
+      notifier.scheduled.set(id, { id, time, content });
+      return Promise.resolve();
+    },
     show(id, content) {
       shown.set(id, { id, content });
       return handle({ type: 'delivered', id, content });
     },
-    async cancel(id) {
+    cancel(id) {
       notifier.scheduled.delete(id);
       shown.delete(id);
+      return Promise.resolve();
     },
-    pending: async () => [...notifier.scheduled.values()],
-    shown: async () => [...shown.values()],
-    permission: async () => notifier.granted,
-    askPermission: async () => undefined,
-    openSettings: async () => undefined,
+    pending: () => Promise.resolve([...notifier.scheduled.values()]),
+    shown: () => Promise.resolve([...shown.values()]),
+    permission: () => Promise.resolve(notifier.granted),
+    askPermission: () => Promise.resolve(),
+    openSettings: () => Promise.resolve(),
     listen: (listener) => void (handle = listener),
     async fire(id) {
       const notice = notifier.scheduled.get(id);

@@ -5,6 +5,7 @@ import { ThemeProvider } from '../context/ThemeContext';
 import { useEmergencyNumber } from '../screens/account/Emergency';
 import { TroubleScreen, type TroubleScreenProps } from '../screens/account/TroubleScreen';
 import { useStorageTroubleNotice } from '../screens/account/useStorageTroubleNotice';
+import { PageReminders } from '../screens/medicines/PageReminders';
 import { useAppSelector } from '../store/hooks';
 import { emergencyNumberOf } from '../store/preferences/selectors';
 import { RootStack } from './RootStack';
@@ -23,6 +24,7 @@ function GuardedStack(): ReactElement {
   return (
     <ErrorBoundary fallback={Crashed}>
       <RootStack />
+      <PageReminders />
     </ErrorBoundary>
   );
 }

@@ -3,8 +3,7 @@ import { currentStore } from '../store/appStore';
 import { collectHelpNotices } from '../store/help';
 import { closePastDays } from '../store/medicines';
 import { helpContent, reconcileReminders } from '../store/reminders';
-import { selectIsSignedIn, selectUser } from '../store/session/selectors';
-import { syncNow } from '../store/sync';
+import { selectUser } from '../store/session/selectors';
 
 /** The phone may cut this short, so reminders, which need no network, come first. */
 export async function runInBackground(): Promise<void> {
@@ -13,13 +12,10 @@ export async function runInBackground(): Promise<void> {
   if (!accountId) return;
   await store.dispatch(closePastDays());
   await store.dispatch(reconcileReminders());
-  if (!selectIsSignedIn(store.getState())) return;
 
+  // This also sends the outbox and pulls, which may bring another device's marks and edits.
   const notices = await store.dispatch(collectHelpNotices());
+  await store.dispatch(reconcileReminders());
   if ((await currentStore()) !== store) return;
   for (const notice of notices) await notifier.show(notice.id, helpContent(accountId, notice));
-
-  await store.dispatch(syncNow());
-  // The pull may have brought another device's marks and edits.
-  await store.dispatch(reconcileReminders());
 }

@@ -1,10 +1,11 @@
 import { canMark, dosesAround, findDoses } from '@home-safety/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Button, Heading, Notice, Screen } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import { markDoses, selectMedicineRecords } from '../../store/medicines';
+import { screenRequested } from '../../store/screenRequestSlice';
 import { selectHasOwnPlan, selectIsSignedIn } from '../../store/session/selectors';
 import { announce, useNow } from '../../utils';
 import { CallPharmacyButton } from '../pharmacy/CallPharmacyButton';
@@ -13,7 +14,7 @@ import { DoseGroups } from './DoseGroups';
 /** The doses of one reminder. It needs no session, so it also stands in for the list once that has ended. */
 export function DosesScreen({ route, navigation }: ScreenProps<'Doses'>): ReactElement {
   const { doseIds } = route.params;
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const records = useAppSelector(selectMedicineRecords);
   const canOpenList = useAppSelector((state) => selectIsSignedIn(state) && selectHasOwnPlan(state));
   const now = useNow();
@@ -24,9 +25,18 @@ export function DosesScreen({ route, navigation }: ScreenProps<'Doses'>): ReactE
       ? []
       : dosesAround(records, now).filter(({ id }) => !doseIds.includes(id));
 
+  // A launch from a reminder may be what finds the session ended, and that replaces the whole stack.
+  useEffect(() => {
+    const { ended } = store.getState().session;
+    return () => {
+      if (store.getState().session.ended !== ended)
+        store.dispatch(screenRequested({ name: 'Doses', params: { doseIds } }));
+    };
+  }, [store, doseIds]);
+
   async function markAll(): Promise<void> {
     const ids = open.map(({ id }) => id);
-    if (await dispatch(markDoses(ids, 'taken'))) announce(t('medicines.allTaken'));
+    if (await store.dispatch(markDoses(ids, 'taken'))) announce(t('medicines.allTaken'));
   }
 
   return (

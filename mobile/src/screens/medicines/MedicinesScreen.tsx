@@ -89,6 +89,7 @@ const WholeList = memo(function WholeList({ hasLog }: { hasLog: boolean }): Reac
           onPress={() => navigation.navigate('MyList')}
         />
         {history}
+        <Row icon="phone" title={t('pharmacy.title')} onPress={() => navigation.navigate('Pharmacies')} />
       </RowGroup>
       <ReminderProof />
       <AdviceDisclaimer />

@@ -22,7 +22,7 @@ export function PageReminders(): null {
       title,
       message: [preview, ...details].join('\n'),
       confirmLabel: offersTaken ? t('medicines.taken') : openLabel,
-      cancelLabel: t('common.notNow'),
+      cancelLabel: details.length > 0 ? t('common.notNow') : null,
     }).then(async (agreed) => {
       if (agreed) await dispatch(handleNotice({ ...asking, type: offersTaken ? 'taken' : 'opened' }));
       await dispatch(closeNotice(asking.id));

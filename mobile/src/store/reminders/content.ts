@@ -3,9 +3,15 @@ import { z } from 'zod';
 import type { HeldNotice, NoticeContent } from '../../device/notifierTypes';
 import { t } from '../../i18n';
 import { clockTime } from '../../utils';
+import type { HelpNotice } from '../help';
 
 /** Every notice names its account, so that a press is never applied to someone else's records. */
-const payloadSchema = z.object({ accountId: z.string(), reminder: reminderSchema.optional() });
+const payloadSchema = z.object({
+  accountId: z.string(),
+  reminder: reminderSchema.optional(),
+  /** What a help notice opens. */
+  screen: z.object({ name: z.string(), params: z.looseObject({}) }).optional(),
+});
 type Payload = z.infer<typeof payloadSchema>;
 
 export function payloadOf({ content }: HeldNotice): Payload | undefined {
@@ -45,9 +51,10 @@ export function testContent(audience: Audience): NoticeContent {
   return plainContent(audience, t('reminders.test.title'), t('reminders.test.message'));
 }
 
-export function helpContent(
-  accountId: string,
-  { title, body }: { title: string; body: string },
-): NoticeContent {
-  return { ...plainContent({ accountId, sound: true }, title, body), topic: 'help' };
+export function helpContent(accountId: string, { title, body, screen }: HelpNotice): NoticeContent {
+  return {
+    ...plainContent({ accountId, sound: true }, title, body),
+    topic: 'help',
+    payload: { accountId, screen },
+  };
 }

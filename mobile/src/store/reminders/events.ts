@@ -13,13 +13,12 @@ export function handleNotice(event: NoticeEvent): AppThunk<Promise<void>> {
   return async (dispatch, _, { accountId }) => {
     const payload = payloadOf(event);
     if (payload?.accountId === accountId && event.type !== 'delivered') {
-      const { reminder } = payload;
+      const { reminder, screen } = payload;
       // An old reminder is easily taken for today's, so it only opens its dose, which shows the day.
       const isFresh = reminder && Date.now() - reminder.at < REMINDER_SHOWN_MS;
       if (event.type === 'taken' && event.content.offersTaken && isFresh)
         await dispatch(markDoses(reminder.doseIds, 'taken'));
-      if (event.content.topic === 'help')
-        dispatch(screenRequested({ name: 'HelpNotice', params: { id: event.id } }));
+      if (screen) dispatch(screenRequested(screen));
       else if (reminder) dispatch(screenRequested({ name: 'Doses', params: { doseIds: reminder.doseIds } }));
     }
     await dispatch(reconcileReminders());
