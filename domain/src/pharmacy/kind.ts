@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../calendar';
 import { defineKind, editOf, type EntryOf, type RecordEdit } from '../records';
-import { type PhoneProblem, readPhone } from './phone';
+import { type PhoneProblem, readPhone, toDialUri } from './phone';
 
 export const MAX_PHARMACIES = 20;
 export const MAX_PHARMACY_NAME_LENGTH = 80;
@@ -11,12 +11,14 @@ const nameSchema = z
   .min(1, 'Type the name of the pharmacy.')
   .max(MAX_PHARMACY_NAME_LENGTH, `Use ${MAX_PHARMACY_NAME_LENGTH} letters or fewer.`);
 
+const dialUriSchema = z.string().regex(/^tel:\+[1-9]\d{4,16}(,\d{1,6})?$/);
+
 export const pharmaciesKind = defineKind({
   name: 'pharmacies',
   groups: {
     name: nameSchema,
     /** Holds the country code, so it reaches the same pharmacy from any phone, anywhere. */
-    dialUri: z.string().regex(/^tel:\+[1-9]\d{4,16}(,\d{1,6})?$/),
+    dialUri: dialUriSchema,
     /** The latest one is the usual pharmacy, so two devices can never leave two, or none. */
     usualSince: instantSchema.nullable(),
   },
@@ -46,12 +48,14 @@ export interface PharmacyDetails {
 export function pharmacyFormSchema(
   region: string,
 ): z.ZodType<PharmacyDetails, { name: string; phone: string }> {
-  const phone = z.string().transform((typed, context) => {
-    const reading = readPhone(typed, region);
-    if ('dialUri' in reading) return reading.dialUri;
-    context.addIssue(PHONE_MESSAGES[reading.problem]);
-    return z.NEVER;
-  });
+  const phone = z
+    .string()
+    .superRefine((typed, context) => {
+      const reading = readPhone(typed, region);
+      if ('problem' in reading) context.addIssue(PHONE_MESSAGES[reading.problem]);
+    })
+    .transform((typed) => toDialUri(typed, region))
+    .pipe(dialUriSchema);
   return z
     .object({ name: z.string().trim().pipe(nameSchema), phone })
     .transform(({ name, phone: dialUri }) => ({ name, dialUri }));

@@ -1,4 +1,4 @@
 /** The sandbox and the journeys name their stand-in in the page that they serve. */
-export const labelServiceOverride: string | undefined = document.querySelector<HTMLMetaElement>(
+export const labelServiceOverride = document.querySelector<HTMLMetaElement>(
   'meta[name="label-service"]',
 )?.content;

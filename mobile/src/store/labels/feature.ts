@@ -4,5 +4,5 @@ import type { StoreFeature } from '../types';
 export const labelsReducers = {};
 
 export const labelsFeature: StoreFeature = {
-  erase: () => async () => eraseSharedPdfs(),
+  erase: () => () => Promise.resolve().then(eraseSharedPdfs),
 };

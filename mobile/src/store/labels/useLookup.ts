@@ -6,7 +6,7 @@ import { selectIsOnline } from '../sync';
 export type LookupProblem = LabelServiceProblem | 'offline';
 
 type Answer<Value> = { status: 'found'; value: Value } | { status: 'failed'; problem: LookupProblem };
-export type Lookup<Value> = (Answer<Value> | { status: 'looking' }) & { retry(): void };
+export type Lookup<Value> = (Answer<Value> | { status: 'looking' }) & { retry: () => void };
 
 /**
  * Asks the label service about `question`, which must keep its identity between renders. An answer is
