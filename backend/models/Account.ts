@@ -4,6 +4,7 @@ export interface AccountDoc {
   _id: string;
   email: string;
   displayName: string;
+  /** Empty when a restore lost the password. A reset link sets a new one. */
   passwordHash: string;
   createdAt: number;
   planEndsAt: number | null;

@@ -73,6 +73,7 @@ function replacePassword(
     if (!before) return false;
     for (const { id } of before.sessions)
       if (id !== keptSessionId) await recordRevocation(['session', id], now, session);
+    await recordRevocation(['password', before.passwordHash], now, session);
     if (before.reset) await recordRevocation(['reset', before.reset.digest], now, session);
     return true;
   });

@@ -2,7 +2,7 @@ import mongoose from 'mongoose';
 import { database } from '../../models/database';
 
 /** Counters and locks, which change by themselves and hold nobody's data. */
-const PASSING = ['rateWindows', 'locks', 'jobs'];
+export const PASSING = ['rateWindows', 'locks', 'jobs'];
 
 export async function collectionNames(): Promise<string[]> {
   return (await database().listCollections().toArray()).map(({ name }) => name).sort();

@@ -1,15 +1,20 @@
 import { Fragment, type ReactElement } from 'react';
 
-/** Lets an email address inside `text` wrap at its `@` and its dots. */
+/** Keeps an email address inside `text` whole where it fits a line, and otherwise wraps it at `@` and dots. */
 export function Wrappable({ text }: { text: string }): ReactElement {
+  const [before, address = '', ...after] = text.split(/(\S+@\S+)/);
   return (
     <>
-      {text.split(/(?=[@.]\w)/).map((piece, index) => (
-        <Fragment key={index}>
-          {index > 0 && <wbr />}
-          {piece}
-        </Fragment>
-      ))}
+      {before}
+      <span className="address">
+        {address.split(/(?=[@.]\w)/).map((piece, index) => (
+          <Fragment key={index}>
+            {piece}
+            <wbr />
+          </Fragment>
+        ))}
+      </span>
+      {after.join('')}
     </>
   );
 }

@@ -59,6 +59,9 @@ svg {
 .quiet {
   color: var(--quiet);
 }
+.address {
+  display: inline-block;
+}
 .brand {
   min-height: var(--target);
   color: var(--brand);
@@ -193,6 +196,8 @@ svg {
   flex: none;
   width: var(--target);
   height: var(--target);
+  border-radius: 2px;
+  box-shadow: 0 0 0 2px var(--edge);
   accent-color: var(--brand);
 }
 
