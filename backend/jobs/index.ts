@@ -28,8 +28,9 @@ export async function startJobs(context: Context): Promise<() => Promise<void>> 
         (err: unknown) => log.error({ err, job: name }, 'job failed'),
       );
     });
-  await agenda.start();
+  await agenda.ready;
   for (const { name, every } of JOBS) await agenda.every(every, name);
+  await agenda.start();
   return async () => {
     stop.abort();
     await agenda.drain({ timeout: FINISH_WITHIN_MS, closeConnection: false });

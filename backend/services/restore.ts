@@ -21,7 +21,8 @@ export async function finishRestore(now: number): Promise<void> {
 async function reapplyRevocations(account: AccountDoc, now: number): Promise<void> {
   const { _id, sessions, reset, passwordHash } = account;
   // The new password is lost, and the old one may have been changed because someone else knew it.
-  if (passwordHash && (await revokedAt(['password', passwordHash]))) await Account.updateOne({ _id }, { passwordHash: '' });
+  if (passwordHash && (await revokedAt(['password', passwordHash])))
+    await Account.updateOne({ _id }, { passwordHash: '' });
   for (const { id } of sessions)
     if (await revokedAt(['session', id])) await Account.updateOne({ _id }, { $pull: { sessions: { id } } });
   if (reset && (await revokedAt(['reset', reset.digest])))

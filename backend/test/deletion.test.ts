@@ -58,8 +58,12 @@ test('after erasure, no collection and no photo storage holds anything of that p
   server.advance(30 * DAY_MS);
   expect(await eraseDueAccounts(server.now())).toBe(1);
 
-  for (const trace of [member.id, member.email, 'Zenobia']) expect(await collectionsHolding(trace)).toEqual([]);
-  expect(await member.get('/changes')).toMatchObject({ status: 401, body: { error: { code: 'deleted', requestedAt } } });
+  for (const trace of [member.id, member.email, 'Zenobia'])
+    expect(await collectionsHolding(trace)).toEqual([]);
+  expect(await member.get('/changes')).toMatchObject({
+    status: 401,
+    body: { error: { code: 'deleted', requestedAt } },
+  });
   expect((await login(member)).body.error.code).toBe('wrong_credentials');
   expect(await pullAll(other.member)).toEqual(othersRecords);
   expect((await other.member.get('/media/bathroom/link')).status).toBe(200);

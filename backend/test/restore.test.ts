@@ -45,11 +45,18 @@ test('ended sessions, old passwords, used reset links and removed photos do not 
   const lostPhone = await server.signIn(ruth);
   await uploadPhoto(ruth, 'private');
   const reset = async (link) =>
-    (await server.client().post('/auth/reset', { token: link.split('#')[1], newPassword: 'a new password' })).status;
+    (await server.client().post('/auth/reset', { token: link.split('#')[1], newPassword: 'a new password' }))
+      .status;
   const link = await issueResetLink(sam.id, server.url, server.now());
-  await restoreOver(() => Promise.all([lostPhone.post('/auth/logout'), ruth.delete('/media/private'), reset(link)]));
+  await restoreOver(() =>
+    Promise.all([lostPhone.post('/auth/logout'), ruth.delete('/media/private'), reset(link)]),
+  );
 
-  expect(await Promise.all([ruth, lostPhone, sam].map(codeOf))).toEqual([undefined, 'session_ended', 'session_ended']);
+  expect(await Promise.all([ruth, lostPhone, sam].map(codeOf))).toEqual([
+    undefined,
+    'session_ended',
+    'session_ended',
+  ]);
   expect((await ruth.get('/media/private/link')).status).toBe(404);
   await expect(server.signIn(sam, PASSWORD)).rejects.toThrow(/wrong_credentials/);
   expect(await reset(link)).toBe(410);

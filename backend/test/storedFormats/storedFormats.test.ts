@@ -34,8 +34,12 @@ if (process.env.WRITE_STORED_SAMPLE)
 
 test("this release's sample has every collection and every kind of record", async () => {
   const { collections } = read(CURRENT);
-  expect(Object.keys(collections).filter((name) => collections[name].length > 0)).toEqual(Object.keys(await contents()));
-  expect(new Set(collections.records.map(({ kind }) => kind))).toEqual(new Set(recordKinds.map(({ name }) => name)));
+  expect(Object.keys(collections).filter((name) => collections[name].length > 0)).toEqual(
+    Object.keys(await contents()),
+  );
+  expect(new Set(collections.records.map(({ kind }) => kind))).toEqual(
+    new Set(recordKinds.map(({ name }) => name)),
+  );
 });
 
 test.each(readdirSync(fileOf('.')).filter((name) => name.endsWith('.json')))('%s opens', async (name) => {
@@ -46,7 +50,8 @@ test.each(readdirSync(fileOf('.')).filter((name) => name.endsWith('.json')))('%s
   expect((await DatabaseInfo.findOne()).format).toBe(STORED_FORMAT);
 
   const phone = server.client(token);
-  for (const [path, reply] of Object.entries(replies)) expect((await phone.get(path)).body).toMatchObject(reply);
+  for (const [path, reply] of Object.entries(replies))
+    expect((await phone.get(path)).body).toMatchObject(reply);
   for (const { kind, ...record } of replies['/changes'].records)
     expect(recordKinds.find((known) => known.name === kind).schema.parse(record)).toEqual(record);
   expect((await server.client().get((await phone.get('/media/bathroom/link')).body.url)).status).toBe(200);

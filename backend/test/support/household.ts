@@ -26,13 +26,16 @@ export async function fullHousehold({ server, connect, consent, brands }, name: 
   await uploadPhoto(member, 'bathroom');
   await uploadPhoto(member, 'blurry');
   await member.delete('/media/blurry');
-  for (const [name, records] of Object.entries(brands.oura.records)) brands.oura.records[name] = records.slice(-2);
+  for (const [name, records] of Object.entries(brands.oura.records))
+    brands.oura.records[name] = records.slice(-2);
   await connect(member, 'oura');
   await consent(member, 'fitbit');
 
   const helper = await join(member, await server.person('Sam'));
   await member.post('/posts', post([helper], { type: 'photo', photoKey: 'bathroom' }));
-  await (await ask(member, { title: `A ride for ${name}` }))(helper, 'claim');
+  await (
+    await ask(member, { title: `A ride for ${name}` })
+  )(helper, 'claim');
 
   const neighbor = await server.member('Walter');
   const seat = await join(neighbor, member);
