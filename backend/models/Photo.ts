@@ -36,8 +36,9 @@ export const idsUnder = (prefix: string): { $gte: string; $lt: string } => ({
 });
 
 export const photoFiles = {
-  /** The driver makes this index only for an empty bucket, which a restored one is not. */
+  /** The driver makes these only for an empty bucket, which a restored one is not. */
   async createIndexes(): Promise<void> {
+    await files().createIndexes([{ key: { filename: 1, uploadDate: 1 } }]);
     await chunks().createIndexes([{ key: { files_id: 1, n: 1 }, unique: true }]);
   },
   write: (fileId: string): NodeJS.WritableStream =>
