@@ -9,6 +9,8 @@ const SHIPPED_AS_MODULES = [
   'react-redux',
   'immer',
   'gifted-charts-core',
+  'p-queue',
+  'p-timeout',
 ];
 
 const project = (platform) => ({

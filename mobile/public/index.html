@@ -38,6 +38,9 @@
       [role='main'] div[tabindex='0']:not([role]):focus-visible {
         outline-offset: -3px;
       }
+      [role='dialog'] [tabindex='-1']:focus-visible {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0d0a14;

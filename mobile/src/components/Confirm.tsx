@@ -105,5 +105,5 @@ const useStyles = makeStyles(({ colors, space, contentWidth, isDark }) => ({
     paddingVertical: space.xl,
     borderColor: isDark ? colors.edge : colors.hairline,
   },
-  question: { marginBottom: space.xs, outlineWidth: 0, outlineStyle: 'solid' },
+  question: { marginBottom: space.xs },
 }));

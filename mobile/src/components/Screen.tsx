@@ -49,11 +49,12 @@ export function Screen({ scrollRef, scrollKey, children, ...frame }: ScreenProps
   );
 }
 
-export interface ListScreenProps<Item>
-  extends FrameProps, Pick<FlatListProps<Item>, 'onEndReached' | 'extraData'> {
+export interface ListScreenProps<Item> extends FrameProps, Pick<FlatListProps<Item>, 'onEndReached'> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Anything besides `items` that changes how they are drawn. */
+  extraData?: unknown;
   /** Between the title and the items. */
   children?: ReactNode;
   /** In place of the items when there are none. */

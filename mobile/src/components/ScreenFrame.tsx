@@ -15,6 +15,7 @@ import { Icon } from './Icon';
 import { RevealContext, useRevealer } from './reveal';
 import { Heading, Text } from './Text';
 import { Touchable, type PressHandler } from './Touchable';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface FrameProps {
   /** Leave it out only when the body has its own `<Heading kind="title">`. */
@@ -58,6 +59,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const viewport = useRef<View>(null);
   const { reveal, onScroll } = useRevealer(viewport, scrollTo);
   const [footerHeight, setFooterHeight] = useState(0);
+  useHardwareBack(onBack);
 
   const hasBack = onBack !== null;
   const isNoteInBar = hasBack && !isLargeText;

@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { Button, EmergencyButton, Field, Screen, useLeaveGuard } from '../../src/components';
 import { renderInKit } from '../support/renderInKit';
+
+const Stack = createNativeStackNavigator();
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const scrollsWithBody = (name) =>
@@ -33,9 +36,19 @@ describe('the footer', () => {
   });
 });
 
-describe('leaving a form', () => {
-  const Stack = createNativeStackNavigator();
+it("gives Android's back button to a screen's own Back", () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const onBack = jest.fn();
+  renderInKit(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Steps">{() => <Screen title="Step 2" onBack={onBack} />}</Stack.Screen>
+    </Stack.Navigator>,
+  );
+  listen.mock.calls.findLast(([, listener]) => listener());
+  expect(onBack).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
 
+describe('leaving a form', () => {
   function Start({ navigation }) {
     return <Button label="Write" onPress={() => navigation.navigate('Form')} />;
   }
