@@ -1,8 +1,9 @@
 import { feedPageSchema } from '@home-safety/domain';
 import { expect, it } from 'vitest';
 import { Post } from '../../models/Post';
+import { uploadPhoto } from '../support/photos';
 import { useServer } from '../support/server';
-import { join, newId, post, refusal } from './support';
+import { ask, join, newId, post, refusal } from './support';
 
 const server = useServer();
 const LOCATION = { type: 'location', lat: 40.7, lng: -74, accuracyMeters: 20, locatedAt: 1 };
@@ -82,4 +83,27 @@ it('pages newest first without a gap or a double, also among posts of the same m
   expect(seen.map(({ createdAt }) => createdAt)).toEqual(
     seen.map(({ createdAt }) => createdAt).sort((a, b) => b - a),
   );
+});
+
+it('stops showing a photo once its post is taken back, or its request withdrawn or edited without it', async () => {
+  const { ruth, sam } = await household();
+  const keys = [newId(), newId(), newId()];
+  const shared = post([sam], { type: 'photo', photoKey: keys[0] });
+  await Promise.all([ruth.post('/posts', shared), ...keys.map((key) => uploadPhoto(ruth, key))]);
+  const [withdrawn, edited] = [
+    await ask(ruth, { photoKey: keys[1] }),
+    await ask(ruth, { photoKey: keys[2] }),
+  ];
+  await withdrawn(sam, 'claim');
+  const links = await Promise.all(keys.map((key) => sam.get(`/media/${key}/link?owner=${ruth.id}`)));
+  const statuses = () => Promise.all(links.map(async ({ body }) => (await sam.get(body.url)).status));
+  expect(await statuses()).toEqual([200, 200, 200]);
+  await ruth.delete(`/posts/${shared.id}`);
+  await withdrawn(ruth, 'withdraw');
+  await edited(ruth, {
+    type: 'edit',
+    wording: { title: 'New', details: '', neededBy: null },
+    keepPhoto: false,
+  });
+  expect(await statuses()).toEqual([403, 403, 403]);
 });
