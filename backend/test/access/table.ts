@@ -145,6 +145,20 @@ export const ACCESS_TABLE: Row[] = [
   ],
   ['POST /account/deletion', SIGNED_IN],
 
+  ['GET /devices', OWN_DATA],
+  [
+    'POST /devices/:provider/authorization',
+    passingAs(409, OWN_DATA),
+    sending('/devices/oura/authorization', { returnUrl: 'homesafety://devices' }),
+  ],
+  [
+    'POST /devices/:provider/connection',
+    passingAs(409, OWN_DATA),
+    sending('/devices/oura/connection', { code: 'made-up', state: 'made-up' }),
+  ],
+  ['DELETE /devices/:provider', OWN_DATA, (caller) => caller.delete('/devices/oura')],
+  ['GET /devices/:provider/callback', ANYONE, (caller) => caller.get('/devices/oura/callback')],
+
   ['GET /health', ANYONE],
   ['GET /openapi.json', ANYONE],
 ];
