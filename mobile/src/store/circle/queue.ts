@@ -3,6 +3,7 @@ import { deletePerson, deletePost, postInvite, postToCircle } from '../../api/ci
 import { postHelpAction, postHelpRequest } from '../../api/help';
 import { problemOf } from '../../api/problem';
 import { newId } from '../../device/ids';
+import { removePhoto, uploadPhoto } from '../photos';
 import { selectHasOwnPlan } from '../session/selectors';
 import { selectIsOnline, sendNow } from '../sync';
 import type { AppThunk, RootState } from '../types';
@@ -52,11 +53,19 @@ function recallOf(item: Waiting): Outgoing | undefined {
   return { kind: 'helpAction', payload: { id, requestId, action: opposite } };
 }
 
+function photoOf(item: Waiting): string | null {
+  if (item.kind === 'helpRequest') return item.payload.photoKey;
+  return item.kind === 'post' && item.payload.content.type === 'photo' ? item.payload.content.photoKey : null;
+}
+
 export function cancelWaiting(id: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { flush }) => {
     const item = getState().circleWaiting.items.find((other) => other.id === id);
     if (!item) return true;
     dispatch(waitingRemoved(item));
+    // A post's photo was taken for that post. A request's belongs to its fix.
+    const photoKey = item.kind === 'post' && photoOf(item);
+    if (photoKey) await dispatch(removePhoto(photoKey));
     const recall = item.mayHaveArrived && recallOf(item);
     return recall ? dispatch(sendOrWait(recall, item.circleId)) : flush();
   };
@@ -71,8 +80,12 @@ export function retryWaiting(id: string): AppThunk {
 }
 
 function deliver(item: Waiting): AppThunk<Promise<unknown>> {
-  return async (dispatch, _, { api }) => {
+  return async (dispatch, getState, { api }) => {
     const { circleId } = item;
+    const photoKey = photoOf(item);
+    if (photoKey) await dispatch(uploadPhoto(photoKey));
+    // It may have been canceled while its photo was going up.
+    if (!getState().circleWaiting.items.some(({ id, kind }) => id === item.id && kind === item.kind)) return;
     switch (item.kind) {
       case 'invite':
         return dispatch(receiveCopy(await postInvite(api, item.payload)));

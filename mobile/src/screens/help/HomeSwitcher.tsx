@@ -1,0 +1,67 @@
+import { countOpenRequests } from '@home-safety/domain';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Row, RowGroup } from '../../components';
+import { t } from '../../i18n';
+import { type CircleView, useCircles, useViewedCircle, viewCircle } from '../../store/circle';
+import { useAppDispatch } from '../../store/hooks';
+import { announce } from '../../utils';
+import { circleNote } from './CircleScreen';
+
+const titleOf = (circle: CircleView): string => circleNote(circle) ?? t('help.home.mine');
+
+export function openCountLine(circle: CircleView): string {
+  if (circle.paused) return t('help.home.paused');
+  const count = countOpenRequests(circle.requests);
+  return count > 0 ? t('help.home.open', { count }) : t('help.home.noneOpen');
+}
+
+/** Folded, it still says who else has something open. */
+export function HomeSwitcher(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const circles = useCircles();
+  const viewed = useViewedCircle();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!viewed || circles.length < 2) return null;
+
+  const counts = circles
+    .filter((circle) => circle.id !== viewed.id && countOpenRequests(circle.requests) > 0)
+    .map((circle) =>
+      t('help.home.countOf', {
+        name: circle.isMine ? t('help.home.mine') : circle.ownerName,
+        line: openCountLine(circle),
+      }),
+    );
+  const choose = (circle: CircleView): void => {
+    dispatch(viewCircle(circle.id));
+    setIsOpen(false);
+    announce(t('help.home.viewing', { circle: titleOf(circle) }));
+  };
+
+  return (
+    <RowGroup>
+      <Row
+        icon="repeat"
+        title={t('help.home.switch')}
+        detail={[t('help.home.viewing', { circle: titleOf(viewed) }), ...(isOpen ? [] : counts)].join('\n')}
+        expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen &&
+        circles.map((circle) => (
+          <Row
+            key={circle.id}
+            icon={circle.id === viewed.id ? 'check' : circle.isMine ? 'home' : 'user'}
+            tone={countOpenRequests(circle.requests) > 0 ? 'amber' : 'brand'}
+            title={titleOf(circle)}
+            detail={openCountLine(circle)}
+            onPress={() => choose(circle)}
+          />
+        ))}
+      {isOpen && (
+        <Row icon="plus" title={t('help.home.join')} onPress={() => navigation.navigate('CircleJoin')} />
+      )}
+    </RowGroup>
+  );
+}
