@@ -1,7 +1,8 @@
 import { dayOf, type HelpRequest, isLiveRequest, shiftDay } from '@home-safety/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, Card, Loading, NothingYet, Notice, Tag, Text, useAnnouncement } from '../../components';
+import { Button, Card, Loading, NothingYet, Notice, Tag, Text } from '../../components';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { shareText } from '../../device/shareSheet';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';

@@ -32,8 +32,8 @@ interface RequestFormProps {
   start: Omit<NewHelpRequest, 'id'>;
   isEditing?: boolean;
   /** Resolves to null once it is stored, or else to the reason why not. */
-  onSubmit(wording: HelpWording, withPhoto: boolean): Promise<string | null>;
-  onStored(): void;
+  onSubmit: (wording: HelpWording, withPhoto: boolean) => Promise<string | null>;
+  onStored: () => void;
 }
 
 /** The preview and its few choices. A request that comes worded can be sent as it is, with one tap. */
@@ -75,7 +75,7 @@ export function RequestForm({
 
   const field = (
     name: 'title' | 'details',
-  ): { value: string; error?: string; onChangeText(text: string): void } => ({
+  ): { value: string; error?: string; onChangeText: (text: string) => void } => ({
     value: wording[name],
     error: errors[name],
     onChangeText: (text) => setWording((before) => ({ ...before, [name]: text })),

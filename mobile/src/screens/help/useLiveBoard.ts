@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@home-safety/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { Problem } from '../../api/problem';
+
 import { t } from '../../i18n';
-import { useCircle } from '../../store/circle';
+import { type Problem, useCircle } from '../../store/circle';
 import { watchBoard } from '../../store/help';
 import { useAppDispatch } from '../../store/hooks';
 import { timeAgo, useNow } from '../../utils';

@@ -1,10 +1,10 @@
 import type { HelpAction, HelpRequest } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { Problem } from '../../api/problem';
+
 import { type ButtonProps, useConfirm } from '../../components';
 import { type PlainKey, t } from '../../i18n';
-import type { CircleView, Outcome } from '../../store/circle';
+import type { CircleView, Outcome, Problem } from '../../store/circle';
 import { actOnRequest, closeRequest, undoClosing } from '../../store/help';
 import { useAppDispatch } from '../../store/hooks';
 import { announce } from '../../utils';

@@ -32,7 +32,7 @@ export interface SteadyBoard {
   sections: { section: BoardGroup['section']; items: PlacedRequest[] }[];
   /** Requests that came while the board was open, and have no place on it yet. */
   arrivals: number;
-  showArrivals(): void;
+  showArrivals: () => void;
   /** The latest thing that someone else did while the board was open, for screen readers. */
   change: string | null;
 }

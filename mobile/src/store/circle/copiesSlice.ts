@@ -24,7 +24,7 @@ export const copiesSlice = createSlice({
   initialState,
   reducers: {
     copyReceived(state, { payload }: PayloadAction<Partial<CircleCopy> & { id: string }>) {
-      const before = original(state.byId)?.[payload.id];
+      const before = original(state.byId)[payload.id];
       const { id, ownerName, paused = false, people = [], requests = [] } = { ...before, ...payload };
       if (ownerName === undefined) return;
       const copy = {

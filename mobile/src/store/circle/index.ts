@@ -1,3 +1,4 @@
+export type { Problem } from '../../api/problem';
 export * from './actions';
 export * from './hooks';
 export { viewCircle } from './marksSlice';
