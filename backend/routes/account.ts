@@ -6,7 +6,6 @@ import {
 } from '@home-safety/domain';
 import { z } from 'zod';
 import { notFound } from '../middleware/errors';
-import type { RateLimit } from '../middleware/rateLimits';
 import { anyAccount } from '../services/access';
 import { accountViewOf } from '../services/accounts';
 import { requestDeletion } from '../services/deletion';
@@ -14,10 +13,6 @@ import { changePassword } from '../services/passwordChanges';
 import { DEFAULT_PLAN_DAYS, issuePlanCode, redeemPlanCode } from '../services/plans';
 import { viewerOfSession } from '../services/sessions';
 import { defineRoute } from './route';
-
-const wrongTries = (name: string): RateLimit[] => [
-  { name, max: 15, minutes: 15, per: 'account', failuresOnly: true },
-];
 
 export const accountRoutes = [
   defineRoute({
@@ -35,7 +30,7 @@ export const accountRoutes = [
     access: anyAccount,
     body: planStartSchema,
     reply: accountViewSchema,
-    limits: wrongTries('wrong plan codes'),
+    limits: [{ name: 'wrong plan codes', max: 15, minutes: 15, per: 'account', failuresOnly: true }],
     async handle({ viewer, body, context, now }) {
       await redeemPlanCode(viewer.id, body.code, now);
       return accountViewOf(await viewerOfSession(viewer.id, viewer.sessionId, now), context, now);
@@ -58,7 +53,7 @@ export const accountRoutes = [
     summary: 'Change the password, and sign out every other device',
     access: anyAccount,
     body: passwordChangeSchema,
-    limits: wrongTries('wrong current passwords'),
+    limits: [{ name: 'password changes', max: 15, minutes: 15, per: 'account' }],
     handle: ({ viewer, body, context, now }) => changePassword(viewer, body, context, now),
   }),
   defineRoute({

@@ -35,7 +35,7 @@ export const authRoutes = [
     access: anyone,
     body: signInSchema,
     reply: signInReplySchema,
-    limits: PASSWORD_GUESSES,
+    limits: [{ name: 'sign-ins', max: 600, minutes: 15, per: 'address' }, ...PASSWORD_GUESSES],
     handle: ({ body, context, now }) => signIn(body, context, now),
   }),
   defineRoute({

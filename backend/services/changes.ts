@@ -20,29 +20,30 @@ export async function pullChanges(
   const latest = counter?.revision ?? 0;
   const restored = given !== undefined && (given.epoch !== epoch || given.revision > latest);
   const after = given && !restored ? given.revision : 0;
-  const { records, stoppedAt } =
-    after < latest ? await readPage(owner, kind, after, latest) : { records: [] };
-  const cursor = formatCursor({ epoch, revision: stoppedAt ?? latest });
-  return { records, cursor, more: stoppedAt !== undefined, restored };
+  const { records, revision, more } =
+    after < latest ? await readPage(owner, kind, after) : { records: [], revision: after, more: false };
+  return { records, cursor: formatCursor({ epoch, revision }), more, restored };
 }
 
+/** Stops at the last record that it saw, not at the counter: a failover may come between the two reads. */
 async function readPage(
   owner: string,
   kind: string | undefined,
   after: number,
-  latest: number,
-): Promise<{ records: PullReply['records']; stoppedAt?: number }> {
+): Promise<Pick<PullReply, 'records' | 'more'> & { revision: number }> {
   const docs = collectionOf(StoredRecord).find(
-    { owner, revision: { $gt: after, $lte: latest }, ...(kind && { kind }) },
+    { owner, revision: { $gt: after }, ...(kind && { kind }) },
     { sort: { revision: 1 }, limit: PAGE_RECORDS + 1, batchSize: 128, projection: { _id: 0, owner: 0 } },
   );
   const records: PullReply['records'] = [];
+  let revision = after;
   let bytes = 0;
   for await (const doc of docs) {
     bytes += Buffer.byteLength(doc.json);
     const full = records.length === PAGE_RECORDS || (records.length > 0 && bytes > PAGE_BYTES);
-    if (full) return { records, stoppedAt: doc.revision - 1 };
+    if (full) return { records, revision, more: true };
     records.push({ kind: doc.kind, ...(JSON.parse(doc.json) as SyncedRecord) });
+    revision = doc.revision;
   }
-  return { records };
+  return { records, revision, more: false };
 }
