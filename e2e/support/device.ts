@@ -40,3 +40,9 @@ export async function submitSignIn(
 
 /** On a phone these files are installed, so they are there without a signal. */
 export const isAppFile = (url: URL): boolean => url.pathname.startsWith('/app/');
+
+/** On the real clock a sample medicine's reminder can come due at any step. This puts it off. */
+export function putOffReminders(page: Page): Promise<void> {
+  const reminder = page.getByRole('dialog', { name: /^(Medicine reminder|Just checking)$/ });
+  return page.addLocatorHandler(reminder, () => reminder.getByRole('button', { name: 'Not now' }).click());
+}

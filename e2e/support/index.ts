@@ -2,7 +2,7 @@ import { type BrowserContext, expect, test as base } from '@playwright/test';
 import { type Db, MongoClient } from 'mongodb';
 import { type Account, Accounts } from './accounts';
 import { IN_PAGE_AUDIT } from './audit';
-import { type DeviceOptions, newDevice } from './device';
+import { type DeviceOptions, newDevice, putOffReminders } from './device';
 import { fitHandset } from './handset';
 import { Phone } from './phone';
 
@@ -13,7 +13,7 @@ export { JOURNEY_PASSWORD } from './password';
 export interface PhoneOptions extends DeviceOptions {
   /** Signs in, and waits for Home. */
   account?: Pick<Account, 'email' | 'password'>;
-  /** Sets the phone's clock, which then runs on. The server keeps the real time. */
+  /** Sets the phone's clock, which then runs on. Only then are reminders left on screen. */
   now?: Date | string | number;
   /** Where to start, if not in the app: `/` is the website. */
   path?: string;
@@ -56,6 +56,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const handed = await fitHandset(context);
       const phone = new Phone(context, await context.newPage(), handed, { dark, large });
       phones.push(phone);
+      if (now === undefined) await putOffReminders(phone.page);
       await phone.page.goto(path);
       if (account) await phone.signIn(account);
       return phone;

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { type Look, LOOKS, nameOfLook, wear } from './looks';
+import { type Look, LOOKS, nameOfLook, rootFontSizeOf, viewportOf } from './looks';
 import { fullLengthPicture, saveSheet } from './sheet';
 
 /** Defines `window.screenAudit`. Every page of a phone starts with it. */
@@ -53,6 +53,15 @@ export async function auditIfNew(page: Page, look: Look): Promise<void> {
   if (!visit || auditedInThisWorker.has(visit)) return;
   auditedInThisWorker.add(visit);
   report(visit, await faultsOf(page));
+}
+
+async function wear(page: Page, look: Look): Promise<void> {
+  await page.emulateMedia({ colorScheme: look.dark ? 'dark' : 'light' });
+  await page.setViewportSize(viewportOf(look));
+  await page.evaluate(async (fontSize) => {
+    document.documentElement.style.fontSize = fontSize;
+    await window.screenAudit.settle();
+  }, rootFontSizeOf(look));
 }
 
 /** Audits the present state in every look, then returns to `worn`. */

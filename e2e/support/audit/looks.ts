@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import type { Page } from '@playwright/test';
 
 // The app's package is CommonJS, whose names Playwright cannot import.
 const { BOOST } = createRequire(import.meta.url)('../../../mobile/src/theme/typeScale');
@@ -25,12 +24,3 @@ export const viewportOf = ({ large }: Look) =>
 
 /** The web build reads the system's text scale from the root font size. The boost multiplies that scale. */
 export const rootFontSizeOf = ({ large }: Look): string => (large ? `${16 * 2 * BOOST}px` : '');
-
-export async function wear(page: Page, look: Look): Promise<void> {
-  await page.emulateMedia({ colorScheme: look.dark ? 'dark' : 'light' });
-  await page.setViewportSize(viewportOf(look));
-  await page.evaluate(async (fontSize) => {
-    document.documentElement.style.fontSize = fontSize;
-    await window.screenAudit.settle();
-  }, rootFontSizeOf(look));
-}
