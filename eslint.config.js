@@ -49,6 +49,11 @@ export default defineConfig(
     // Jest's mock factories cannot use imports, and Playwright's fixtures must destructure their argument.
     rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
   },
+  {
+    files: ['backend/models/**'],
+    // It rejects the plain `{ type, required }` objects of which Mongoose's schemas are made.
+    rules: { '@typescript-eslint/no-unsafe-class-instance-assignment': 'off' },
+  },
   importRules,
   phoneRules,
 );

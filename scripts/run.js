@@ -35,7 +35,7 @@ if (!packagesAreCurrent()) {
     stop('The packages did not install. Check the connection to the npm registry, and run this again.');
 }
 
-(await import('tsx/esm/api')).register();
+await import('tsx');
 const { Problem } = await import('./lib/problem.ts');
 const [name, ...args] = process.argv.slice(2);
 try {

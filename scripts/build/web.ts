@@ -21,7 +21,7 @@ const NOT_INPUTS = /^(\..*|node_modules|dist|test|android|ios|.*\.tsbuildinfo)$/
 
 export const outputOf = (build: WebBuild): string => path.join(ROOT, build.folder, 'dist');
 
-export async function buildIfStale(build: WebBuild): Promise<void> {
+async function buildIfStale(build: WebBuild): Promise<void> {
   const stamp = path.join(outputOf(build), '.inputs');
   const inputs = await digestOf([build.folder, 'domain/src']);
   if (existsSync(stamp) && (await readFile(stamp, 'utf8')) === inputs) return;
@@ -31,8 +31,7 @@ export async function buildIfStale(build: WebBuild): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
-  const hasPage = existsSync(path.join(ROOT, WEBSITE.folder, 'index.html'));
-  await Promise.all((hasPage ? [APP, WEBSITE] : [APP]).map(buildIfStale));
+  await Promise.all([APP, WEBSITE].map(buildIfStale));
 }
 
 /** By content, since a checkout or a rebase changes file times without changing files. */

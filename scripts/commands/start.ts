@@ -1,12 +1,10 @@
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import { MongoClient } from 'mongodb';
 import { readWearableSettings } from '../../backend/wearables/settings';
 import { buildWeb } from '../build/web';
 import { type Cleanup, withCleanup } from '../lib/cleanup';
-import { ROOT } from '../lib/places';
 import { messageOf, Problem } from '../lib/problem';
 import { stopRequest } from '../lib/stopRequest';
+import { databaseFolder, openDataDir } from '../local/dataDir';
 import { chosenPort } from '../local/port';
 import { lastingSecrets } from '../local/secrets';
 import { announce, startLocalServer } from '../local/server';
@@ -14,10 +12,7 @@ import { startLastingMongo } from '../mongo';
 
 export async function run(): Promise<void> {
   const port = await chosenPort('npm start');
-  const dataDir = path.resolve(ROOT, process.env.DATA_DIR || '.data');
-  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error: unknown) => {
-    throw new Problem(`Set DATA_DIR to a folder that can be written: ${messageOf(error)}`);
-  });
+  const dataDir = await openDataDir();
   const secrets = await lastingSecrets(dataDir);
   await buildWeb();
 
@@ -43,7 +38,7 @@ async function database(cleanup: Cleanup, dataDir: string): Promise<string> {
     return given;
   }
   console.log('Starting MongoDB');
-  const mongo = await startLastingMongo(path.join(dataDir, 'mongodb'));
+  const mongo = await startLastingMongo(databaseFolder(dataDir));
   cleanup.add(() => mongo.stop());
   return mongo.uri;
 }

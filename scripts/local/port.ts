@@ -2,7 +2,7 @@ import { freePort } from '../lib/ports';
 import { Problem } from '../lib/problem';
 import { until } from '../lib/until';
 
-const DEFAULT_PORT = 4000;
+export const DEFAULT_PORT = 4000;
 
 /** Checked before anything slow is done. 0 means any free port. */
 export async function chosenPort(command: string): Promise<number> {

@@ -1,4 +1,4 @@
 export { findMongod } from './binary';
-export { startLastingMongo } from './lasting';
+export { startLastingMongo, uriIfInUse } from './lasting';
 export { withDatabase } from './replicaSet';
 export { type MongoNode, startThrowAwayMongo, type ThrowAwayMongo } from './throwAway';

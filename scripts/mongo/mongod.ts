@@ -23,7 +23,8 @@ export interface Mongod {
   stop(signal: NodeJS.Signals): Promise<void>;
 }
 
-export class MongodExited extends Problem {}
+/** May pass: the last run can hold the folder for a moment while it starts or stops. */
+export class MongodUnavailable extends Problem {}
 
 export const hostOf = (port: number): string => `${LOOPBACK}:${port}`;
 export const filesOf = (folder: string): string => path.join(folder, 'db');
@@ -59,7 +60,8 @@ export async function spawnMongod({
 
   const pid = await until('MongoDB to start', () => {
     const ending = child.exitCode ?? child.signalCode;
-    if (ending !== null) throw new MongodExited(`MongoDB stopped while starting (${ending}). See ${log}`);
+    if (ending !== null)
+      throw new MongodUnavailable(`MongoDB stopped while starting (${ending}). See ${log}`);
     return pidServing(folder, port);
   });
   return {

@@ -1,17 +1,11 @@
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MongoClient } from 'mongodb';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { startLastingMongo } from '../mongo';
-
-async function newFolder() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'home-safety-test-'));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  return folder;
-}
+import { newFolder } from './support/programs';
 
 async function withNotes(uri, use) {
   const client = new MongoClient(uri);
