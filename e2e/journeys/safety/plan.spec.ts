@@ -1,0 +1,155 @@
+import { DAY_MS, fixOrderKind, HOUR_MS } from '@home-safety/domain';
+import { safetySample } from '@home-safety/domain/src/samples/safety';
+import { expect, test } from '../../support';
+import { BAR, checkEdits, expectPlan, MAT, openFixes, OUTLETS, THREE_HAZARDS } from './steps';
+
+const named = (action, title) => `${action}: ${title}, Bathroom`;
+
+test('Acceptance check 4: fix 3 is dragged to the top, and stays there after a restart', async ({
+  openPhone,
+  member,
+}) => {
+  await member.save(checkEdits('bathroom', THREE_HAZARDS));
+  const phone = await openPhone({ account: member });
+  await phone.tap('Action plan, 3 open fixes');
+  await expectPlan(phone, [BAR, MAT, OUTLETS]);
+
+  const { mouse } = phone.page;
+  await phone.page.getByTestId('drag-handle').nth(2).hover();
+  const handle = await phone.page.getByTestId('drag-handle').nth(2).boundingBox();
+  await mouse.down();
+  await mouse.move(handle.x + 28, handle.y + 10, { steps: 4 });
+  // Held at the top edge, the card scrolls the screen until it is first.
+  await expect(async () => {
+    await mouse.move(handle.x + 28, 70, { steps: 8 });
+    await mouse.move(handle.x + 28, 90, { steps: 2 });
+    await expect(phone.heading('Action plan')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await mouse.up();
+  await expectPlan(phone, [OUTLETS, BAR, MAT]);
+
+  await phone.restart();
+  await phone.tap(/^Action plan/);
+  await expectPlan(phone, [OUTLETS, BAR, MAT]);
+  await expect.poll(() => member.records(fixOrderKind)).toHaveLength(1);
+
+  await test.step('Up and Down do the same, and the screen follows the card', async () => {
+    const up = phone.button(named('Up', MAT));
+    await up.hover();
+    const { y } = await up.boundingBox();
+    await phone.tap(up);
+    await expectPlan(phone, [OUTLETS, MAT, BAR]);
+    await expect.poll(async () => Math.abs((await up.boundingBox()).y - y)).toBeLessThan(4);
+    await phone.tap(named('Down', OUTLETS));
+    await phone.tap(named('Up', BAR));
+    await expectPlan(phone, [MAT, BAR, OUTLETS]);
+  });
+
+  await test.step('a suggested order can be undone', async () => {
+    await phone.tap('Suggest an order');
+    await expectPlan(phone, [OUTLETS, MAT, BAR]);
+    await phone.tap('Undo the suggested order');
+    await expectPlan(phone, [MAT, BAR, OUTLETS]);
+  });
+});
+
+test("Acceptance check 5: Mark done lowers today's count on the history chart by one", async ({
+  openPhone,
+  member,
+}) => {
+  const now = Date.now();
+  await member.save(checkEdits('bathroom', THREE_HAZARDS, now - 3 * DAY_MS));
+  const phone = await openPhone({ account: member, now });
+  await phone.tap('Action plan, 3 open fixes');
+  await phone.tap('Safety history');
+  await expect(phone.role('img', 'Open hazards by day. 3 fixes are open today.')).toBeVisible();
+  await phone.tap('Back');
+
+  const markDone = phone.button(named('Mark done', MAT));
+  await markDone.hover();
+  const below = await openFixes(phone).last().boundingBox();
+  await markDone.dblclick({ delay: 60 });
+  await expectPlan(phone, [BAR, OUTLETS]);
+  expect((await openFixes(phone).last().boundingBox()).y).toBeCloseTo(below.y, -1);
+  await phone.audit('plan-done');
+  await phone.tap('Safety history');
+  await expect(phone.role('img', /2 fixes are open today\. That is down from 3 on/)).toBeVisible();
+  await expect(phone.text('You have finished 1 of 3 fixes.')).toBeVisible();
+  await phone.audit('history');
+  await phone.tap(/^Bathroom, .*, 3 hazards found, 1 fix done$/);
+  await expect(phone.button(`${MAT}, Done today`)).toBeVisible();
+  await phone.audit('past-check');
+
+  await test.step('Undo outlasts a restart and restores the place', async () => {
+    await phone.restart();
+    await phone.tap('Action plan, 2 open fixes');
+    await phone.tap(named('Undo', MAT));
+    await expectPlan(phone, [BAR, MAT, OUTLETS]);
+  });
+
+  await test.step('Not needed can be undone for 24 hours, and no longer', async () => {
+    await phone.tap(`${OUTLETS}, Bathroom, See the steps`);
+    await expect(phone.text('1. Do not use those outlets for now.')).toBeVisible();
+    await phone.audit('fix');
+    await phone.tap(named('Not needed', OUTLETS));
+    await phone.button(named('Undo', OUTLETS)).waitFor();
+    await phone.tap('Back');
+    await phone.tap('Finished fixes');
+    await phone.advanceTo(now + 23 * HOUR_MS);
+    await expect(phone.button(named('Undo', OUTLETS))).toBeVisible();
+    await phone.audit('finished');
+    await phone.advanceTo(now + 25 * HOUR_MS);
+    await expect(phone.button(named('Undo', OUTLETS))).toBeHidden();
+  });
+});
+
+test("A fix of one's own joins a long plan, and markup in it stays text on paper", async ({
+  openPhone,
+  member,
+}) => {
+  const title = '<img src=x onerror=alert(1)> Oil the gate & "latch"';
+  const phone = await openPhone({ account: member });
+  await phone.tap(/^Action plan/);
+  await phone.tap('Safety history');
+  await expect(phone.heading('No checks yet')).toBeVisible();
+  await phone.audit('history-empty');
+  await phone.tap('Back');
+  await phone.tap('Finished fixes');
+  await expect(phone.heading('Nothing finished yet')).toBeVisible();
+  await phone.audit('finished-empty');
+  await phone.tap('Back');
+
+  await member.save(safetySample({ now: Date.now(), days: 200, seed: 1 }));
+  await phone.resume();
+  await expect(phone.text('Showing 10 of 11')).toBeVisible();
+  await phone.tap('Add my own fix');
+  await phone.tap('Add to my plan');
+  await expect(phone.text('Type what needs fixing')).toBeVisible();
+  await phone.audit('own-fix');
+  await phone.field('What needs fixing?').fill(title);
+  await phone.tap(phone.role('radio', 'Entry'));
+  await phone.tap('Add to my plan');
+  await expect(phone.text('Number 12 of 12 on your plan')).toBeVisible();
+  await phone.tap('Move to the top');
+  await expect(phone.text('Number 1 of 12 on your plan')).toBeVisible();
+  await phone.tap('Back');
+  await expect(openFixes(phone).first()).toContainText(title);
+  await phone.tap('Show 2 more');
+  await expect(openFixes(phone)).toHaveCount(12);
+
+  await phone.tap('Print or share');
+  await phone.audit('print');
+  await phone.tap(/^Print/);
+  await expect.poll(() => phone.handed.printed).toHaveLength(1);
+  const paper = await phone.page.evaluate((html) => {
+    const { body } = new DOMParser().parseFromString(html, 'text/html');
+    return { text: body.textContent, images: body.querySelectorAll('img').length };
+  }, phone.handed.printed[0]);
+  expect(paper).toEqual({ text: expect.stringContaining(`1. ${title}`), images: 0 });
+  expect(paper.text).toMatch(/Where: Entry[^]*12\. /);
+
+  await phone.tap('Back');
+  await phone.tap('Safety history');
+  await phone.tap(phone.role('radio', 'All'));
+  await phone.audit('history-long');
+});
