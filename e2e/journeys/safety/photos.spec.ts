@@ -33,7 +33,7 @@ test('A photo taken offline survives a restart, uploads once without its locatio
   await phone.audit('photo-refused');
   await choosePhoto(phone, { button: 'Take a photo' });
   await expectShown(phone, 'The room this time');
-  await expect(phone.text("Saved on this phone. We'll send it when you're online.")).toBeVisible();
+  await expect(phone.text('Saved on this phone.')).toBeVisible();
   await phone.audit('photo-offline');
 
   await phone.restart();

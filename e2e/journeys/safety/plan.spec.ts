@@ -15,16 +15,20 @@ test('Acceptance check 4: fix 3 is dragged to the top, and stays there after a r
   await expectPlan(phone, [BAR, MAT, OUTLETS]);
 
   const { mouse } = phone.page;
-  await phone.page.getByTestId('drag-handle').nth(2).hover();
-  const handle = await phone.page.getByTestId('drag-handle').nth(2).boundingBox();
+  const handle = phone.page.getByTestId('drag-handle').nth(2);
+  const cards = openFixes(phone);
+  const topOf = async (index) => (await cards.nth(index).boundingBox()).y;
+  // The list takes drags once it has measured its cards and placed them itself.
+  await expect(cards.first().locator('../..')).toHaveCSS('position', 'absolute');
+  await handle.hover();
+  const { x } = await handle.boundingBox();
   await mouse.down();
-  await mouse.move(handle.x + 28, handle.y + 10, { steps: 4 });
   // Held at the top edge, the card scrolls the screen until it is first.
   await expect(async () => {
-    await mouse.move(handle.x + 28, 70, { steps: 8 });
-    await mouse.move(handle.x + 28, 90, { steps: 2 });
-    await expect(phone.heading('Action plan')).toBeInViewport({ timeout: 200 });
-  }).toPass();
+    await mouse.move(x + 28, 110, { steps: 8 });
+    await mouse.move(x + 28, 90, { steps: 2 });
+    expect(await topOf(0)).toBeGreaterThan((await topOf(2)) + 200);
+  }).toPass({ timeout: 30_000, intervals: [100] });
   await mouse.up();
   await expectPlan(phone, [OUTLETS, BAR, MAT]);
 
@@ -137,7 +141,7 @@ test("A fix of one's own joins a long plan, and markup in it stays text on paper
   await phone.tap('Show 2 more');
   await expect(openFixes(phone)).toHaveCount(12);
 
-  await phone.tap('Print or share');
+  await phone.tap('Print or share the plan');
   await phone.audit('print');
   await phone.tap(/^Print/);
   await expect.poll(() => phone.handed.printed).toHaveLength(1);

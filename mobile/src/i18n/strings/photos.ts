@@ -4,7 +4,7 @@ export const photosStrings = {
   'photos.choose': 'Choose a photo',
   'photos.remove': 'Remove photo',
   'photos.remove.title': 'Remove this photo?',
-  'photos.remove.message': 'It will be deleted, also for anyone you shared it with.',
+  'photos.remove.message': '"{name}" will be deleted, also for anyone you shared it with.',
   'photos.remove.cancel': 'Keep it',
   'photos.replace.title': 'Replace this photo?',
   'photos.replace.message':
@@ -12,7 +12,7 @@ export const photosStrings = {
   'photos.replace.confirm': 'Replace it',
   'photos.saving': 'Getting the photo…',
   'photos.loading': 'Loading the photo…',
-  'photos.waiting': "Saved on this phone. We'll send it when you're online.",
+  'photos.waiting': 'Saved on this phone.',
   'photos.refused': 'This photo is only on this phone. {message}',
   'photos.offline': "You can see this photo when you're back online.",
   'photos.missing': 'This photo is not here. It was removed, or it has not been sent yet.',

@@ -42,6 +42,7 @@ export const safetyStrings = {
   'safety.roomForm.show': 'Show this room again',
 
   'safety.check.place': 'Question {number} of {count}',
+  'safety.check.placeShort': '{number} of {count}',
   'safety.check.lastStep': 'Last step',
   'safety.check.yes': 'Yes',
   'safety.check.no': 'No',
@@ -152,7 +153,7 @@ export const safetyStrings = {
   'safety.finished.empty': 'Nothing finished yet',
   'safety.finished.emptyHint': 'When you mark a fix done, it moves here.',
 
-  'safety.print.title': 'Print or share',
+  'safety.print.title': 'Print or share the plan',
   'safety.print.intro': {
     one: 'A large-type page with your 1 open fix, for a relative or a handyman to work from.',
     other: 'A large-type page with your {count} open fixes, for a relative or a handyman to work from.',

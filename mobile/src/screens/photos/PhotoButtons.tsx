@@ -14,12 +14,14 @@ import { keepPhoto, removePhoto } from '../../store/photos';
 
 export interface PhotoButtonsProps {
   photoKey: string | null;
+  /** What it shows. Another photo may be on the same screen. */
+  name: string;
   /** The new photo is already stored. Answering false keeps the old one. */
   onChange: (photoKey: string | null) => unknown;
 }
 
 /** Take, choose or remove. Whichever photo is left over is deleted. */
-export function PhotoButtons({ photoKey, onChange }: PhotoButtonsProps): ReactElement {
+export function PhotoButtons({ photoKey, name, onChange }: PhotoButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [isBusy, setBusy] = useState(false);
@@ -62,7 +64,7 @@ export function PhotoButtons({ photoKey, onChange }: PhotoButtonsProps): ReactEl
   const remove = async (): Promise<void> => {
     const isSure = await confirm({
       title: t('photos.remove.title'),
-      message: t('photos.remove.message'),
+      message: t('photos.remove.message', { name }),
       confirmLabel: t('photos.remove'),
       cancelLabel: t('photos.remove.cancel'),
       danger: true,

@@ -3,11 +3,12 @@ import { Stack } from '../../components';
 import { Photo } from './Photo';
 import { PhotoButtons, type PhotoButtonsProps } from './PhotoButtons';
 
-export function PhotoField({ name, ...buttons }: PhotoButtonsProps & { name: string }): ReactElement {
+export function PhotoField(props: PhotoButtonsProps): ReactElement {
+  const { photoKey, name } = props;
   return (
     <Stack>
-      {buttons.photoKey && <Photo photoKey={buttons.photoKey} name={name} />}
-      <PhotoButtons {...buttons} />
+      {photoKey && <Photo photoKey={photoKey} name={name} />}
+      <PhotoButtons {...props} />
     </Stack>
   );
 }

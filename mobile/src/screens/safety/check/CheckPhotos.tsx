@@ -21,7 +21,11 @@ export function CheckPhotos({ checkId }: { checkId: string }): ReactElement {
           { photoKey: earlier?.photoKey, caption: t('safety.check.photo.before') },
         ]}
       />
-      <PhotoButtons photoKey={photoKey} onChange={(key) => dispatch(saveCheckPhoto(checkId, key))} />
+      <PhotoButtons
+        name={t('safety.check.photo.now')}
+        photoKey={photoKey}
+        onChange={(key) => dispatch(saveCheckPhoto(checkId, key))}
+      />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { FinishedFixCard } from '../fix/FinishedFixCard';
 import { FixRow } from '../fix/FixRow';
 import { Reading } from '../Reading';
 import { useRoomNamer } from '../roomWords';
+import { AddOwnFixButton } from './AddOwnFixButton';
 import { AnswerList } from './AnswerList';
 import { CheckPhotos } from './CheckPhotos';
 import { SecondLookCard } from './SecondLookCard';
@@ -100,14 +101,7 @@ export function CheckSummaryScreen({ navigation, route }: ScreenProps<'CheckSumm
       )}
       {!justFinished && check.photoKey && <CheckPhotos checkId={checkId} />}
       <AnswerList checkId={checkId} answers={answers} canChange={justFinished} />
-      {justFinished && (
-        <Button
-          variant="outline"
-          icon="plus"
-          label={t('safety.own.add')}
-          onPress={() => navigation.navigate('OwnFix', { roomId })}
-        />
-      )}
+      {justFinished && <AddOwnFixButton roomId={roomId} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Button, Screen } from '../../../components';
 import { t } from '../../../i18n';
 import { useRecord } from '../../../store/records';
 import { useRoomNamer } from '../roomWords';
+import { AddOwnFixButton } from './AddOwnFixButton';
 import { CheckPhotos } from './CheckPhotos';
 
 interface PhotoStepProps {
@@ -30,6 +31,7 @@ export function PhotoStep({ checkId, onBack, onDone }: PhotoStepProps): ReactEle
       }
     >
       <CheckPhotos checkId={checkId} />
+      {hasPhoto && <AddOwnFixButton roomId={roomIdOfCheck(checkId)} />}
     </Screen>
   );
 }

@@ -48,7 +48,12 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
 
   // At large text the answers cannot stay pinned, so they come straight after the question.
   return (
-    <Screen note={note} onBack={onBack} scrollKey={question.id} footer={!isLargeText && answers}>
+    <Screen
+      note={place && isLargeText ? t('safety.check.placeShort', place) : note}
+      onBack={onBack}
+      scrollKey={question.id}
+      footer={!isLargeText && answers}
+    >
       {place && note && <ProgressBar value={place.number} max={place.count} name={note} />}
       <Text color="quiet">{room}</Text>
       <Card>

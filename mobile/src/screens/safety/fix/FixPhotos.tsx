@@ -21,7 +21,11 @@ export function FixPhotos({ fix: { id, photoKey } }: { fix: Fix }): ReactElement
         ]}
       />
       {!photoKey && <Text color="quiet">{t('safety.fix.photoHint')}</Text>}
-      <PhotoButtons photoKey={photoKey} onChange={(key) => dispatch(saveFix(id, { photoKey: key }))} />
+      <PhotoButtons
+        name={t('safety.fix.fixPhoto')}
+        photoKey={photoKey}
+        onChange={(key) => dispatch(saveFix(id, { photoKey: key }))}
+      />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { t } from '../../../i18n';
 import { monthDay, shortDay, useToday } from '../../../utils';
 
 const MONTH = 30;
-const MOST_POINTS = 45;
+const MOST_POINTS = 90;
 const RANGES = [
   { value: MONTH, label: t('safety.history.days', { count: MONTH }) },
   { value: 90, label: t('safety.history.days', { count: 90 }) },
@@ -28,7 +28,7 @@ export function OpenFixesChart({ fixes }: { fixes: readonly Fix[] }): ReactEleme
   const counts = all.slice(-range);
   const points = thinnedTo(counts, MOST_POINTS);
   const first = points[0]?.day ?? today;
-  const sentence = sentenceOf(counts, today);
+  const sentence = sentenceOf(points, today);
   return (
     <Card>
       <Heading>{t('safety.history.chart')}</Heading>

@@ -80,7 +80,7 @@ export function PlanList({ fixIds, scrollRef, onNeedsMore }: PlanListProps): Rea
       rowGap={gap}
       customHandle
       dragActivationDelay={0}
-      dragActivationFailOffset={40}
+      dragActivationFailOffset={Infinity}
       activeItemScale={1.02}
       inactiveItemOpacity={1}
       enableActiveItemSnap={false}
