@@ -34,7 +34,12 @@ export function reorderPlan(
   const openIds = new Set(held.filter((fix) => fix.status === 'open').map((fix) => fix.id));
   const queue = [...new Set([...fixIds.filter((id) => openIds.has(id)), ...openIds])];
   const ordered = held.flatMap((fix) => (openIds.has(fix.id) ? queue.splice(0, 1) : fix.id));
-  return [editOf(fixOrderKind, FIX_ORDER_ID, { set: { fixIds: ordered } })];
+  // The end of the list is left out while it is still oldest first, so a move near the top writes little.
+  const ages = new Map(inPlanOrder(held, []).map((fix, age) => [fix.id, age]));
+  const ageAt = (place: number): number => ages.get(ordered[place] ?? '') ?? Infinity;
+  let length = ordered.length;
+  while (length > 0 && ageAt(length - 1) < ageAt(length)) length--;
+  return [editOf(fixOrderKind, FIX_ORDER_ID, { set: { fixIds: ordered.slice(0, length) } })];
 }
 
 /** `priority` counts from 1, and is held within the plan. */
