@@ -1,7 +1,7 @@
 /** A place where a label's text starts anew. `bold` characters from there are its own heading or lead-in. */
 export interface TextBreak {
   at: number;
-  style: 'question' | 'numbered' | 'item' | 'text';
+  style: 'question' | 'numbered' | 'item' | 'unmarkedItem' | 'text';
   bold: number;
 }
 
@@ -19,8 +19,9 @@ const CAPITALS_WARNING = /WARNINGS?:?(?: [A-Z][A-Z,;/&-]+(?= |$))+/g;
 // Lists lose their last full stop in openFDA, so a sentence can begin straight after a lower-case word.
 const UNMARKED_SENTENCE =
   /[a-z)] (?=(?:If|The|These|This|There|Do not|Tell|Call|Ask|Talk|Take|Stop|Keep|Get|Know|You|Your|Some|Especially|Before) [a-z])/g;
-const LOST_LIST = /(?:\bif you:?|\bif:?|\band:) (?:you )?(?:are|have|take|[a-z ]+ applies) [^.•\n]+/g;
-const LOST_ITEM = / (?=(?:you (?:are|have)|are|have|take|plan to) )/g;
+const LOST_LIST = /\b(if you:?|if:?|and:) (?:you )?(?:are|have|take|[a-z ]+ applies) [^.•\n]+/g;
+// Never before "take …" or "have 3 …": on a line of their own, those risks would read as instructions.
+const LOST_ITEM = / (?=(?:you (?:are|have)|are|have(?! \d)|plan to) )/g;
 const LEADS_ON =
   /,$|\b(?:your|these|those|what) \w+$|\b(?:you|they|who|which|that|and|or|but|and\/or|if|unless|when|while|until|because|before|after|as|to|not|never|ever|also|now|may|might|can|should|must|will|do|how|what|whether|sure|think|know|time|medicines?|drugs?|symptoms)$/i;
 const CROSS_REFERENCE = /\b(?:see|section|sections|table|figure|called|and|to|of|in)\W*$/i;
@@ -56,7 +57,7 @@ export function findBreaks(text: string): TextBreak[] {
   for (const { index } of text.matchAll(UNMARKED_SENTENCE)) {
     if (standsAlone(text, index + 2)) add(index + 2, 'text');
   }
-  for (const at of lostListItems(text)) if (standsAlone(text, at)) add(at, 'text');
+  for (const at of lostListItems(text)) if (standsAlone(text, at)) add(at, 'unmarkedItem');
   for (const { index } of text.matchAll(/\n/g)) add(index + 1, 'text');
   add(0, 'text');
   return [...found.values()].sort((a, b) => a.at - b.at);
@@ -65,9 +66,11 @@ export function findBreaks(text: string): TextBreak[] {
 // "…if you: have liver problems are pregnant" was a list. A break is made only before a verb that the word
 // before it cannot lead to, so "unless you have a heart valve" stays whole. No bullet is added.
 function lostListItems(text: string): number[] {
-  return [...text.matchAll(LOST_LIST)].flatMap(({ index, 0: list }) => {
+  return [...text.matchAll(LOST_LIST)].flatMap(({ index, 0: list, 1: opener = '' }) => {
     const gaps = [...list.matchAll(LOST_ITEM)].map((gap) => gap.index);
-    return gaps.filter((gap) => !LEADS_ON.test(list.slice(0, gap).slice(-30))).map((gap) => index + gap + 1);
+    const later = gaps.filter((gap) => gap > opener.length && !LEADS_ON.test(list.slice(0, gap).slice(-30)));
+    const first = later.length > 0 && gaps[0] === opener.length ? [opener.length] : [];
+    return [...first, ...later].map((gap) => index + gap + 1);
   });
 }
 

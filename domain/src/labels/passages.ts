@@ -21,7 +21,9 @@ const SENTENCE_END = /[.!?]["”)]?(?: ?\( ?\d[\d., ]*\))? (?=["“]?[A-Z])/g;
 const ABBREVIATION = /\b(?:e\.g|i\.e|vs|Dr|St|No|Inc|Co|Ltd|Fig|approx|[A-Z]|^\d{1,2})$/;
 
 /** Breaks a section up for reading. Every character but white space is kept, in order. */
-export function toPassages(text: string): Passage[] {
+export function toPassages(source: string): Passage[] {
+  // openFDA pads its cross-references, as in "( 5.1 )] .", which strands brackets at the ends of lines.
+  const text = source.replace(/([([]) | (?=[)\]])/g, '$1').replace(/([)\]]) (?=[.,;](?:\s|$))/g, '$1');
   const breaks = findBreaks(text);
   return breaks.flatMap(({ at, style, bold }, index) => {
     const run = text.slice(at, breaks[index + 1]?.at).trim();

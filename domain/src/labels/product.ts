@@ -37,6 +37,8 @@ const FORMS: readonly [string, RegExp][] = [
   ['ointment', /\bointment\b/i],
   ['suppositories', /\bsuppositor(?:y|ies)\b/i],
 ];
+const SECTION_TITLE =
+  /^[\d. ]*(?:dosage forms (?:and|&) strengths|how supplied(?:\/storage and handling)?|(?:package[ /]label[ .]*)?(?:principal )?display panel(?: section)?)[ :–-]*/gim;
 const STRENGTHS = /\d[\d,]*(?:\.\d+)?\s?(?:mg\b|mcg\b|g\b|%)/gi;
 
 /** Null for a record that cannot be named, dated or quoted. */
@@ -72,8 +74,8 @@ export function readProduct(record: unknown): LabelProduct | null {
     isOriginalPackager: [fieldOf(openfda, 'is_original_packager')].flat().includes(true),
     isCombination: substances.length > 0 ? substances.length > 1 : genericNames.some(namesSeveral),
     strengths: [...new Set(activeText.match(STRENGTHS))],
-    formText: formsAndStrengths || activeText || suppliedText,
-    packageText,
+    formText: (formsAndStrengths || activeText || suppliedText).replace(SECTION_TITLE, ''),
+    packageText: packageText.replace(SECTION_TITLE, ''),
   };
 }
 

@@ -23,7 +23,7 @@ it('breaks at numbered headings, but not at references or amounts', () => {
   expect(
     marked('5 WARNINGS AND PRECAUTIONS Rest ( 5.1 Falls ) at 2.5 Units. 5.1 Sample Risk Patients may rest.'),
   ).toEqual([
-    '*5 WARNINGS AND PRECAUTIONS* Rest ( 5.1 Falls ) at 2.5 Units.',
+    '*5 WARNINGS AND PRECAUTIONS* Rest (5.1 Falls) at 2.5 Units.',
     '*5.1 Sample Risk* Patients may rest.',
   ]);
 });
@@ -46,6 +46,16 @@ it('parts the items of a list that lost its bullets, and keeps their clauses who
     'have a cough',
     'are tired unless you have slept or your legs are sore',
     'plan to travel',
+  ]);
+});
+
+it('never sets a risk on its own line where it would read as an instruction', () => {
+  expect(
+    marked('The risk is higher if you are 60 have had ulcers have 3 or more drinks take more than directed'),
+  ).toEqual([
+    'The risk is higher if you',
+    'are 60',
+    'have had ulcers have 3 or more drinks take more than directed',
   ]);
 });
 

@@ -25,6 +25,8 @@ test('a label is attached only once it is confirmed, though a combination comes 
   await phone.audit('label-products');
   await phone.tap(choices.nth(1));
   await expect(phone.heading('Check this against your bottle')).toBeVisible();
+  await phone.press('Words on the package');
+  await expect(phone.text('Sampleine 65 mg 24 Tablets')).toBeVisible();
   await phone.audit('label-confirm');
   await phone.press('No, back to the list');
   await phone.press('None of these');
@@ -41,7 +43,7 @@ test('a label is attached only once it is confirmed, though a combination comes 
   await expect(phone.text('Sample fever reducer')).toBeVisible();
   await expect.poll(() => identitiesOf(member)).toMatchObject([{ label: { setId: 'sample-relief' } }]);
 
-  await phone.press('Not my medicine');
+  await phone.press('Remove this label');
   await phone.press('Remove label');
   await expect(phone.text('No label is attached')).toBeVisible();
   await expect.poll(() => identitiesOf(member)).toMatchObject([{ label: null }]);

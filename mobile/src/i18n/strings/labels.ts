@@ -37,12 +37,14 @@ export const labelsStrings = {
   'labels.product.unapproved': 'No FDA application number',
   'labels.product.maker': 'From {maker}',
   'labels.confirm.title': 'Check this against your bottle',
-  'labels.confirm.hint': 'The name, the ingredients and the form should all match. The company may differ.',
+  'labels.confirm.hint':
+    'The ingredients and the form must match. The company may differ, and one label can cover several strengths.',
   'labels.confirm.ingredients': { one: 'Active ingredient', other: 'Active ingredients' },
   'labels.confirm.taken': 'Form, and how it is used',
   'labels.confirm.maker': 'Company',
   'labels.confirm.formText': 'The label says',
-  'labels.confirm.packageText': 'Printed on the package',
+  'labels.confirm.packageText': 'Words on the package',
+  'labels.confirm.packageSays': 'The package says',
   'labels.confirm.yes': 'Yes, this matches',
   'labels.confirm.no': 'No, back to the list',
 
@@ -67,6 +69,7 @@ export const labelsStrings = {
   'labels.notes.missing': "The label for {product} isn't on this phone yet.",
   'labels.notes.fetch': 'Get the label',
   'labels.notes.hasBoxedWarning': 'Has a boxed warning',
+  'labels.notes.boxedMeans': 'The most serious kind',
   'labels.notes.keepReading': 'Keep reading',
   'labels.notes.end': 'End of this section',
   'labels.notes.readAll': 'the whole section',
@@ -88,7 +91,7 @@ export const labelsStrings = {
   'labels.refresh.withdrawn': 'The label service no longer lists this label. Nothing was changed.',
   'labels.refresh.otherProduct':
     'The newer label lists other ingredients, or another way to take it, so it was not saved. Remove this label, then choose Find label.',
-  'labels.remove': 'Not my medicine',
+  'labels.remove': 'Remove this label',
   'labels.remove.title': 'Remove this label?',
   'labels.remove.message': 'Your medicine and its reminders stay. You can then find the right label.',
   'labels.remove.confirm': 'Remove label',

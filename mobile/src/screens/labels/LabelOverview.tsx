@@ -3,6 +3,7 @@ import {
   type LabelTopic,
   type LabelTopicName,
   labelTopics,
+  nameKey,
   openingOf,
 } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -52,6 +53,8 @@ export function LabelOverview({
   // A patient guide says what the medicine is for in plainer words.
   const isOpen = ({ name }: LabelTopic): boolean =>
     OPEN_TOPICS.includes(name) && !(name === 'purpose' && has('patientGuide'));
+  const contents =
+    nameKey(notes.ingredients.join()) === nameKey(notes.product) ? '' : ingredientsInWords(notes);
   const folded = topics.filter((topic) => !isOpen(topic));
   const open = (topic: LabelTopicName): void => navigation.navigate('LabelTopic', { medicineId, topic });
 
@@ -59,11 +62,10 @@ export function LabelOverview({
     <>
       <Stack gap="xs">
         <Text variant="heading">{notes.product}</Text>
-        {[ingredientsInWords(notes), formInWords(notes)].filter(Boolean).map((line) => (
-          <Text key={line} color="quiet">
-            {line}
-          </Text>
+        {[contents, formInWords(notes)].filter(Boolean).map((line) => (
+          <Text key={line}>{line}</Text>
         ))}
+        <LabelSource notes={notes} />
       </Stack>
       {has('boxedWarning') && has('patientGuide') && (
         <Tag tone="red" icon={ICONS.boxedWarning} label={t('labels.notes.hasBoxedWarning')} />
@@ -78,7 +80,6 @@ export function LabelOverview({
           ))}
         </RowGroup>
       )}
-      <LabelSource notes={notes} />
     </>
   );
 }
@@ -92,8 +93,9 @@ function OpenTopic({ topic, onKeepReading }: { topic: LabelTopic; onKeepReading:
     <Card style={tone === 'red' && styles.boxed}>
       <Inline>
         <IconSquare icon={ICONS[topic.name]} tone={tone} />
-        <Stack grow>
+        <Stack grow gap="xs">
           <Heading color={tone}>{title}</Heading>
+          {tone === 'red' && <Text color="quiet">{t('labels.notes.boxedMeans')}</Text>}
         </Stack>
       </Inline>
       <Passages passages={passages} />

@@ -8,7 +8,7 @@ import {
   toPassages,
 } from '@home-safety/domain';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Card, Loading, Notice, Screen, Text } from '../../components';
+import { Card, Loading, Notice, Screen, Text, useTheme } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLabelNotes } from '../../store/labels';
@@ -25,18 +25,13 @@ export function LabelTopicScreen({ route }: ScreenProps<'LabelTopic'>): ReactEle
   const { medicineId, topic } = route.params;
   // Read through the medicine, so that a rename on another device takes the text away here too.
   const label = useRecord(medicineKind, medicineId)?.identity.label;
+  const notes = useLabelNotes(label?.setId ?? null);
+  if (typeof notes === 'object') return <Topic notes={notes} topic={topic} />;
   return (
-    <Screen above={label?.product} title={t(`labels.topic.${topic}`)}>
-      {label ? <StoredTopic setId={label.setId} topic={topic} /> : <Text>{t('labels.notes.none')}</Text>}
-      <AdviceDisclaimer />
+    <Screen title={t(`labels.topic.${topic}`)}>
+      {notes === 'loading' ? <Loading /> : <Text>{t('labels.notes.none')}</Text>}
     </Screen>
   );
-}
-
-function StoredTopic({ setId, topic }: { setId: string; topic: LabelTopicName }): ReactElement {
-  const notes = useLabelNotes(setId);
-  if (notes === 'loading') return <Loading />;
-  return notes === 'missing' ? <Text>{t('labels.notes.none')}</Text> : <Topic notes={notes} topic={topic} />;
 }
 
 function Topic({ notes, topic }: { notes: LabelNotes; topic: LabelTopicName }): ReactElement {
@@ -47,12 +42,15 @@ function Topic({ notes, topic }: { notes: LabelNotes; topic: LabelTopicName }): 
   }, [notes, topic]);
   const count = passagesWithin(passages, length);
   const wholeParts = useMemo(() => toParts(passages), [passages]);
+  // Stop stays in view as the member scrolls. At large text nothing is pinned, so it goes first instead.
+  const { isLargeText } = useTheme();
+  const readAll = <ReadAloud variant="primary" name={t('labels.notes.readAll')} text={text} />;
 
   return (
-    <>
+    <Screen above={notes.product} title={t(`labels.topic.${topic}`)} footer={!isLargeText && readAll}>
       {topic === 'directions' && <Notice tone="amber" message={t('labels.notes.directions')} />}
       {topic === 'counseling' && <Text color="quiet">{t('labels.notes.forPrescribers')}</Text>}
-      <ReadAloud variant="primary" name={t('labels.notes.readAll')} text={text} />
+      {isLargeText && readAll}
       {toParts(passages.slice(0, count)).map((part, index, parts) => (
         <Card key={index}>
           <Passages passages={part} />
@@ -70,7 +68,8 @@ function Topic({ notes, topic }: { notes: LabelNotes; topic: LabelTopicName }): 
       ))}
       {count === passages.length && <Text variant="strong">{t('labels.notes.end')}</Text>}
       <Text color="quiet">{t('labels.notes.runTogether')}</Text>
-      <LabelSource notes={notes} />
-    </>
+      <LabelSource named notes={notes} />
+      <AdviceDisclaimer />
+    </Screen>
   );
 }

@@ -16,8 +16,8 @@ import type { AppThunk } from '../types';
 import type { LookupProblem } from './useLookup';
 
 /** Reads the label from this phone's storage the first time that it is needed. */
-export function useLabelNotes(setId: string): LabelNotes | 'loading' | 'missing' {
-  const isRead = useShelves(labelsKind, [labelsKind.shelfOf(setId)]);
+export function useLabelNotes(setId: string | null): LabelNotes | 'loading' | 'missing' {
+  const isRead = useShelves(labelsKind, setId === null ? [] : [labelsKind.shelfOf(setId)]);
   const label = useRecord(labelsKind, setId);
   return label?.notes ?? (isRead ? 'missing' : 'loading');
 }

@@ -26,6 +26,7 @@ interface ConfirmStageProps {
 export function ConfirmStage({ product, onBack, onDone }: ConfirmStageProps): ReactElement {
   const { notes } = product;
   const dispatch = useAppDispatch();
+  const [showsPackage, setShowsPackage] = useState(false);
 
   async function accept(): Promise<void> {
     if (await dispatch(saveLabel(notes))) await onDone(labelRefOf(notes));
@@ -43,8 +44,17 @@ export function ConfirmStage({ product, onBack, onDone }: ConfirmStageProps): Re
         />
         <Fact name={t('labels.confirm.taken')} values={[formInWords(notes)]} />
         <Fact name={t('labels.confirm.maker')} values={[notes.maker ?? '']} />
-        <Excerpt name={t('labels.confirm.formText')} text={product.formText} />
-        <Excerpt name={t('labels.confirm.packageText')} text={product.packageText} />
+        <Excerpt name={t('labels.confirm.formText')} text={product.formText || product.packageText} />
+        {product.formText && product.packageText ? (
+          <Button
+            variant="tinted"
+            label={t('labels.confirm.packageText')}
+            expanded={showsPackage}
+            icon={showsPackage ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setShowsPackage(!showsPackage)}
+          />
+        ) : null}
+        {showsPackage && <Excerpt name={t('labels.confirm.packageSays')} text={product.packageText} />}
         <LabelSource notes={notes} />
       </Card>
       <Button large icon="check" label={t('labels.confirm.yes')} onPress={accept} />

@@ -63,7 +63,8 @@ export function ProductStage({ name, route, otherName, onDone }: ProductStagePro
 
 function ProductRow({ product, onPress }: { product: LabelProduct; onPress: () => void }): ReactElement {
   const { notes, strengths, isCombination, applicationNumber } = product;
-  const facts = [ingredientsInWords(notes), strengths.join(', '), formInWords(notes)].filter(Boolean);
+  const form = formInWords(notes);
+  const facts = [ingredientsInWords(notes), strengths.join(', '), form].filter(Boolean);
   const origin = [
     notes.maker && t('labels.product.maker', { maker: notes.maker }),
     !applicationNumber && t('labels.product.unapproved'),
@@ -79,7 +80,9 @@ function ProductRow({ product, onPress }: { product: LabelProduct; onPress: () =
         <Tag key={label} tone="amber" label={label} />
       ))}
       {facts.map((fact) => (
-        <Text key={fact}>{fact}</Text>
+        <Text key={fact} variant={fact === form ? 'strong' : 'body'}>
+          {fact}
+        </Text>
       ))}
       {origin.map((line) => (
         <Text key={line} color="quiet">
