@@ -69,7 +69,7 @@ function lostListItems(text: string): number[] {
   return [...text.matchAll(LOST_LIST)].flatMap(({ index, 0: list, 1: opener = '' }) => {
     const gaps = [...list.matchAll(LOST_ITEM)].map((gap) => gap.index);
     const later = gaps.filter((gap) => gap > opener.length && !LEADS_ON.test(list.slice(0, gap).slice(-30)));
-    const first = later.length > 0 && gaps[0] === opener.length ? [opener.length] : [];
+    const first = later.length > 0 && gaps.includes(opener.length) ? [opener.length] : [];
     return [...first, ...later].map((gap) => index + gap + 1);
   });
 }
