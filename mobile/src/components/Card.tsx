@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { makeStyles } from '../context/ThemeContext';
+import { makeStyles, useTheme } from '../context/ThemeContext';
 import type { Tone } from '../theme';
 import { IconSquare, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,6 +21,7 @@ export interface TileProps {
 
 /** A card that opens a screen, made to sit in a `Pair`. */
 export function Tile({ title, detail, icon, tone, onPress }: TileProps): ReactElement {
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
@@ -31,7 +32,9 @@ export function Tile({ title, detail, icon, tone, onPress }: TileProps): ReactEl
     >
       <IconSquare icon={icon} tone={tone} />
       <View style={styles.words}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" color={isLargeText ? 'brand' : 'text'}>
+          {title}
+        </Text>
         {detail ? <Text color="quiet">{detail}</Text> : null}
       </View>
     </Touchable>

@@ -18,4 +18,5 @@ export * from './Tag';
 export * from './Text';
 export * from './Touchable';
 export * from './TrendChart';
+export * from './useAnnouncement';
 export * from './useLeaveGuard';
