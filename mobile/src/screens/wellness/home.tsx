@@ -1,8 +1,9 @@
-import { dayOf } from '@home-safety/domain';
+import { activePeople, dayOf } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, Card, Heading, Inline, Row, Stack, Tag, Text, useTheme } from '../../components';
 import { t } from '../../i18n';
+import { useOwnCircle } from '../../store/circle';
 import { useAppSelector } from '../../store/hooks';
 import { selectDailyScore, useCheckIn } from '../../store/wellness';
 import { useNow } from '../../utils';
@@ -14,6 +15,7 @@ export function HomeScore(): ReactNode {
   const now = useNow();
   const { checkIn } = useCheckIn(dayOf(now));
   const score = useAppSelector((state) => selectDailyScore(state, now));
+  const hasCircle = activePeople(useOwnCircle()?.people ?? []).length > 0;
   const heading = <Heading>{t('score.title')}</Heading>;
   const ring = <ScoreRing value={score?.value ?? null} />;
   const message = (
@@ -38,6 +40,14 @@ export function HomeScore(): ReactNode {
       )}
       {checkIn && <Tag tone="green" icon="check" label={t('checkIn.done')} />}
       <Button icon="smile" label={t('checkIn.title')} onPress={() => navigation.navigate('CheckIn')} />
+      {checkIn && hasCircle && (
+        <Button
+          variant="tinted"
+          icon="share-2"
+          label={t('checkIn.share')}
+          onPress={() => navigation.navigate('ShareDraft', { type: 'checkin' })}
+        />
+      )}
     </Card>
   );
 }
