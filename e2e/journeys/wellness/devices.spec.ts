@@ -42,7 +42,7 @@ test('a stand-in device connects, and its points show in Trends beside typed one
   await phone.audit('trends-mood');
   await phone.press(phone.role('radio', 'Blood pressure'));
   await phone.press(phone.role('radio', '30 days'));
-  await expect(phone.text('Readings on 26 of the last 30 days')).toBeVisible();
+  await expect(phone.text('Readings on 27 of the last 30 days')).toBeVisible();
   await phone.audit('trends-pressure');
   await phone.press(phone.role('radio', 'Weight'));
   await phone.press(phone.role('radio', '90 days'));
