@@ -112,8 +112,10 @@ test('Acceptance check 7: 6,000 steps, 8 hours, a check-in and 2 of 2 doses scor
   await expect.poll(scores).toEqual(kept);
 
   await phone.tap('Share my check-in');
+  await phone.tap('Preview');
   await expect(phone.text('Steps: 6,000')).toBeVisible();
-  await phone.tap('Back');
+  await expect(phone.text('Sleep: 8 hours')).toBeVisible();
+  await phone.restart();
 
   await phone.advanceTo('2026-06-11T00:01:00-04:00');
   await expect(phone.role('img', 'No score yet')).toBeVisible();
