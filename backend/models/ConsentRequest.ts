@@ -15,13 +15,15 @@ export interface ConsentRequestDoc {
 const schema = new Schema<ConsentRequestDoc>(
   {
     _id: String,
-    owner: { type: String, index: true },
+    owner: String,
     provider: String,
     returnUrl: String,
     codeVerifier: String,
-    expiresAt: { type: Date, expires: 0 },
+    expiresAt: Date,
   },
   { versionKey: false },
 );
+schema.index({ owner: 1 });
+schema.index({ expiresAt: 1 }, { expireAfterSeconds: 0 });
 
 export const ConsentRequest = model('ConsentRequest', schema, 'deviceConsents');

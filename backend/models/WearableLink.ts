@@ -24,7 +24,7 @@ export interface WearableLinkDoc {
 const schema = new Schema<WearableLinkDoc>(
   {
     _id: String,
-    owner: { type: String, index: true },
+    owner: String,
     provider: String,
     status: String,
     tokens: String,
@@ -38,6 +38,7 @@ const schema = new Schema<WearableLinkDoc>(
   },
   { versionKey: false },
 );
+schema.index({ owner: 1 });
 schema.index({ status: 1, nextSyncAt: 1 });
 
 export const WearableLink = model('WearableLink', schema, 'deviceLinks');

@@ -28,7 +28,7 @@ const bloodPressureSchema = z
   })
   .refine((pair) => pair.diastolic < pair.systolic, {
     path: ['diastolic'],
-    message: 'Lower number must be smaller',
+    error: 'Lower number must be smaller',
     when: (soFar) => soFar.issues.length === 0,
   });
 export type BloodPressure = z.infer<typeof bloodPressureSchema>;

@@ -45,8 +45,6 @@ beforeEach(async () => {
   await press(/^Devices/);
 });
 
-afterEach(resetApp);
-
 const newestListener = (source) => jest.mocked(source.addEventListener).mock.calls.at(-1)[1];
 
 /** Presses Connect. The browser then comes back to `url`, or is closed when there is none. */
@@ -67,40 +65,44 @@ async function connectThroughBrowser(url?: string) {
   await press('Connect Oura');
 }
 
-test('the system browser opens the consent page, and its code goes to our server', async () => {
-  await connectThroughBrowser('homesafety://devices?state=s1&code=4%2F0a%2Bb%3D');
-  expect(await screen.findByText('Oura is connected.')).toBeOnTheScreen();
-  expect(screen.getByText('Last updated just now.')).toBeOnTheScreen();
-  expect(posted).toEqual({
-    '/devices/oura/authorization': { returnUrl: 'homesafety://devices' },
-    '/devices/oura/connection': { code: '4/0a+b=', state: 's1' },
+describe('connecting a wearable', () => {
+  afterEach(resetApp);
+
+  test('the system browser opens the consent page, and its code goes to our server', async () => {
+    await connectThroughBrowser('homesafety://devices?state=s1&code=4%2F0a%2Bb%3D');
+    expect(await screen.findByText('Oura is connected.')).toBeOnTheScreen();
+    expect(screen.getByText('Last updated just now.')).toBeOnTheScreen();
+    expect(posted).toEqual({
+      '/devices/oura/authorization': { returnUrl: 'homesafety://devices' },
+      '/devices/oura/connection': { code: '4/0a+b=', state: 's1' },
+    });
+    if (Platform.OS === 'ios')
+      expect(nativeBrowser.openAuthSessionAsync).toHaveBeenLastCalledWith(
+        CONSENT_PAGE,
+        'homesafety://devices',
+        expect.anything(),
+      );
+    else expect(nativeBrowser.openBrowserAsync).toHaveBeenLastCalledWith(CONSENT_PAGE, expect.anything());
   });
-  if (Platform.OS === 'ios')
-    expect(nativeBrowser.openAuthSessionAsync).toHaveBeenLastCalledWith(
-      CONSENT_PAGE,
-      'homesafety://devices',
-      expect.anything(),
-    );
-  else expect(nativeBrowser.openBrowserAsync).toHaveBeenLastCalledWith(CONSENT_PAGE, expect.anything());
-});
 
-test.each([
-  ['says no', 'homesafety://devices?state=s1'],
-  ['closes the browser', undefined],
-])('nothing is connected when the member %s', async (_, url) => {
-  await connectThroughBrowser(url);
-  expect(await screen.findByText(/^Oura was not connected/)).toBeOnTheScreen();
-  expect(Object.keys(posted)).toEqual(['/devices/oura/authorization']);
-});
+  test.each([
+    ['says no', 'homesafety://devices?state=s1'],
+    ['closes the browser', undefined],
+  ])('nothing is connected when the member %s', async (_, url) => {
+    await connectThroughBrowser(url);
+    expect(await screen.findByText(/^Oura was not connected/)).toBeOnTheScreen();
+    expect(Object.keys(posted)).toEqual(['/devices/oura/authorization']);
+  });
 
-test('a phone with no browser says so', async () => {
-  nativeBrowser.openAuthSessionAsync.mockRejectedValueOnce(new Error('No browser'));
-  nativeBrowser.openBrowserAsync.mockRejectedValueOnce(new Error('No browser'));
-  await press('Connect Oura');
-  expect(await screen.findByText(/couldn't open the Oura sign-in page/)).toBeOnTheScreen();
-});
+  test('a phone with no browser says so', async () => {
+    nativeBrowser.openAuthSessionAsync.mockRejectedValueOnce(new Error('No browser'));
+    nativeBrowser.openBrowserAsync.mockRejectedValueOnce(new Error('No browser'));
+    await press('Connect Oura');
+    expect(await screen.findByText(/couldn't open the Oura sign-in page/)).toBeOnTheScreen();
+  });
 
-test('a brand without credentials says so, and has no button', async () => {
-  expect(await screen.findByText('Fitbit is not set up for this app yet.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Connect Fitbit/ })).toBeNull();
+  test('a brand without credentials says so, and has no button', async () => {
+    expect(await screen.findByText('Fitbit is not set up for this app yet.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Connect Fitbit/ })).toBeNull();
+  });
 });

@@ -36,10 +36,11 @@ export function refreshDevices(): AppThunk<Promise<Problem | null>> {
 }
 
 export function connectDevice(brand: WearableBrand): AppThunk<Promise<DeviceOutcome>> {
-  return async (dispatch, _, { api, report }) => {
+  return async (dispatch, _, services) => {
+    const { api } = services;
     try {
       const consentUrl = await postAuthorization(api, brand, authorizationReturnUrl());
-      const consent = await authorize(consentUrl).catch(report);
+      const consent = await authorize(consentUrl).catch((error: unknown) => services.report(error));
       if (consent === undefined) return 'noBrowser';
       if (consent === null) return 'canceled';
       dispatch(takeLinks(await postConnection(api, brand, consent)));
