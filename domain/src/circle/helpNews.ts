@@ -25,7 +25,9 @@ const WEIGHTIEST_FIRST: HelpEvent['kind'][] = [
 ];
 
 function concerns(viewer: BoardViewer, request: HelpRequest, event: HelpEvent): boolean {
-  if (event.byId === viewer.userId || event.at < (request.closedAt ?? 0)) return false;
+  // Whoever acts on a request has seen it, on this phone or another.
+  const isOvertaken = request.events.some(({ byId, at }) => byId === viewer.userId && at >= event.at);
+  if (isOvertaken || event.at < (request.closedAt ?? 0)) return false;
   if (event.kind === 'released' && request.status !== 'open') return false;
   if (viewer.isOwner || request.claim?.userId === viewer.userId) return true;
   if (event.kind === 'noted') {
@@ -52,7 +54,9 @@ export function helpNewsSince(
 }
 
 export function helpMarksOf(requests: readonly HelpRequest[]): HelpMarks {
-  return Object.fromEntries(requests.map(({ id, events }) => [id, Math.max(0, ...events.map(({ at }) => at))]));
+  return Object.fromEntries(
+    requests.map(({ id, events }) => [id, Math.max(0, ...events.map(({ at }) => at))]),
+  );
 }
 
 /** The news that earns a notice on the phone: a request that needs a helper, or a claim. */

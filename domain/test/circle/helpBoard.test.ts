@@ -125,7 +125,7 @@ describe('news', () => {
 
   it('tells helpers of a request only while it is open', () => {
     expect(kinds(helpNoticesSince, after(), lena)).toEqual(['asked']);
-    expect(kinds(helpNewsSince, after([sam, 'claim']), lena)).toEqual([]);
+    for (const helper of [lena, sam]) expect(kinds(helpNewsSince, after([sam, 'claim']), helper)).toEqual([]);
   });
 
   it('never tells of a claim that was released', () => {

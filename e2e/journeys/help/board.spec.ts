@@ -22,7 +22,7 @@ test('Acceptance check 11: a helper claims a request, and the member sees "Claim
   await ruth.audit('help-request-open');
   await ruth.tap('Send a message too');
   await expect.poll(() => ruth.handed.shared[0]?.text).toContain('A ride');
-  await ruth.tap('Back');
+  await ruth.tap('OK');
   await expect(ruth.text('Updated just now')).toBeVisible();
   expect(await boardOf(member)).toHaveLength(1);
 

@@ -51,7 +51,7 @@ test('a caregiver with six circles sees what is open and promised, and loses a c
   await expect(phone.heading('This circle is not available')).toBeVisible();
   await phone.audit('help-circle-gone');
   await phone.tap('Go to Home');
-  await expect(phone.heading("Ada Lindqvist's circle")).toBeVisible();
+  await expect(phone.button(/Viewing: Ada Lindqvist's circle/)).toBeVisible();
   await phone.goOffline();
   await phone.restart();
   await expect(phone.button(/, For /)).toHaveCount(2);

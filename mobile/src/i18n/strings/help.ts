@@ -92,6 +92,7 @@ export const helpStrings = {
   'help.said.done': 'Marked done.',
   'help.said.withdraw': 'Withdrawn.',
   'help.said.reopen': 'This request is back on the board.',
+  'help.said.sent': 'Your request is on the help board.',
   'help.said.saved': 'Saved.',
   'help.needsConnection': 'This needs a connection. Please try again when you are back online.',
   'help.closeWaits': "Saved on this phone. Your circle will see it once you're back online.",

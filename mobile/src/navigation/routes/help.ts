@@ -2,7 +2,7 @@ import type { NewHelpRequest } from '@home-safety/domain';
 
 export type HelpRoutes = {
   HelpBoard: { circleId: string };
-  HelpRequest: { circleId: string; requestId: string };
+  HelpRequest: { circleId: string; requestId: string; opening?: 'justAsked' | 'toWrite' };
   /** Common requests to pick from. */
   HelpPick: undefined;
   /** The preview. `photoKey` is only offered. */

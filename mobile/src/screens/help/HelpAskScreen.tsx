@@ -18,7 +18,10 @@ export function HelpAskScreen({ navigation, route }: ScreenProps<'HelpAsk'>): Re
   const showRequest = (): void => {
     const state = navigation.getState();
     const before = state.routes.filter(({ name }) => name !== 'HelpPick' && name !== 'HelpAsk');
-    const routes = [...before, { name: 'HelpRequest', params: { circleId, requestId: id } }];
+    const routes = [
+      ...before,
+      { name: 'HelpRequest', params: { circleId, requestId: id, opening: 'justAsked' } },
+    ];
     navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
   };
 

@@ -11,7 +11,7 @@ import { ClosedRequests } from './ClosedRequests';
 import { RequestCard } from './RequestCard';
 import { useLiveBoard } from './useLiveBoard';
 import { useSteadyBoard } from './useSteadyBoard';
-import { WaitingCard } from './WaitingCard';
+import { WaitingCard, WaitingNote } from './WaitingCard';
 
 function EmptyBoard({ circle, isFailing }: { circle: CircleView; isFailing: boolean }): ReactElement {
   if (circle.loadedAt === null) {
@@ -31,6 +31,9 @@ function Board({ circle }: { circle: CircleView }): ReactElement {
   const [scrollKey, setScrollKey] = useState(0);
   const waiting = useWaiting('helpRequest').filter(
     ({ id }) => circle.isMine && !circle.requests.some((request) => request.id === id),
+  );
+  const refusedNotes = useWaiting('helpAction').filter(
+    ({ circleId, state }) => circleId === circle.id && state === 'refused',
   );
   const isClosed = (section: string): boolean => section === 'done' || section === 'withdrawn';
   const isQuiet = waiting.length === 0 && sections.every(({ section }) => isClosed(section));
@@ -56,6 +59,9 @@ function Board({ circle }: { circle: CircleView }): ReactElement {
     >
       {waiting.map((item) => (
         <WaitingCard key={item.id} item={item} title={item.payload.title} />
+      ))}
+      {refusedNotes.map((item) => (
+        <WaitingNote key={item.id} item={item} />
       ))}
       {isQuiet && <EmptyBoard circle={circle} isFailing={isFailing} />}
       {sections.map(({ section, items }) => (

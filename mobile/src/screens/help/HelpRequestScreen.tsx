@@ -1,11 +1,11 @@
 import { dayOf, type HelpRequest, isLiveRequest, shiftDay } from '@home-safety/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, Card, Loading, NothingYet, Notice, Tag, Text } from '../../components';
+import { Button, Card, Loading, NothingYet, Notice, Quote, Tag, Text } from '../../components';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { shareText } from '../../device/shareSheet';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import type { Routes, ScreenProps } from '../../navigation/routes';
 import { type CircleView, useCircle, useWaiting } from '../../store/circle';
 import { markSeen } from '../../store/help';
 import { useAppDispatch } from '../../store/hooks';
@@ -15,7 +15,7 @@ import { hasNobody, NobodyYet } from './boardNotices';
 import { CircleScreen } from './CircleScreen';
 import { RequestBody } from './RequestBody';
 import { RequestNotes } from './RequestNotes';
-import { progressLine, statusTag } from './requestWords';
+import { noteQuote, progressLine, statusTag } from './requestWords';
 import { useLiveBoard } from './useLiveBoard';
 import { type RequestActions, useRequestActions } from './useRequestActions';
 import { useUserId } from './useUserId';
@@ -58,7 +58,11 @@ function offersFor({ circle, request }: RequestProps, userId: string): (keyof Re
   return claim.finished ? ['unfinish'] : ['day', 'finish', 'release'];
 }
 
-function Request({ circle, request }: RequestProps): ReactElement {
+function Request({
+  circle,
+  request,
+  opening,
+}: RequestProps & Pick<Routes['HelpRequest'], 'opening'>): ReactElement {
   const dispatch = useAppDispatch();
   const userId = useUserId();
   const isFocused = useIsFocused();
@@ -66,44 +70,54 @@ function Request({ circle, request }: RequestProps): ReactElement {
   const tag = statusTag(request, userId);
   const progress = progressLine(request, userId, useNow());
   const isThanked = request.claim?.thanked && request.claim.userId === userId;
-  useAnnouncement(isFocused ? tag.label : null);
+  // Straight after sending, "Mark done" could be taken for "I am done here".
+  const isJustAsked = opening === 'justAsked' && request.status === 'open';
+  const offers = offersFor({ circle, request }, userId).filter((offer) => !isJustAsked || offer !== 'done');
+  const [latestNoteId] = useState(request.notes.at(-1)?.id);
+  const latestNote = request.notes.find(({ id, authorId }) => id === latestNoteId && authorId !== userId);
+  useAnnouncement(isFocused && !isJustAsked ? tag.label : null);
   useEffect(() => {
     if (isFocused) dispatch(markSeen(circle.id, [request.id]));
   }, [dispatch, isFocused, circle.id, request]);
 
   return (
     <>
+      {isJustAsked && <Notice tone="green" icon="check" live message={t('help.said.sent')} />}
       <Card>
         <Tag {...tag} />
         <RequestBody request={request} ownerId={circle.id}>
           <Text color="quiet">{progress}</Text>
         </RequestBody>
+        {latestNote && <Quote>{noteQuote(latestNote)}</Quote>}
         {isThanked && (
           <Notice tone="green" icon="heart" message={t('help.line.thanked', { name: circle.ownerName })} />
         )}
       </Card>
       {circle.isMine && request.status === 'open' && <TellThem circle={circle} request={request} />}
       {circle.isMine && !isLiveRequest(request) && <AfterClosing request={request} buttons={buttons} />}
-      {offersFor({ circle, request }, userId).map((offer) => (
+      {offers.map((offer) => (
         <Button key={offer} {...buttons[offer]} name={undefined} />
       ))}
       {failure && <Notice tone="amber" live message={failure} />}
-      <RequestNotes circle={circle} request={request} />
+      <RequestNotes circle={circle} request={request} autoFocus={opening === 'toWrite'} />
     </>
   );
 }
 
 export function HelpRequestScreen({ navigation, route }: ScreenProps<'HelpRequest'>): ReactElement {
-  const { circleId, requestId } = route.params;
+  const { circleId, requestId, opening } = route.params;
   const circle = useCircle(circleId);
   const { freshness, isFailing } = useLiveBoard(circleId);
   const request = circle?.requests.find(({ id }) => id === requestId);
   const waiting = useWaiting('helpRequest').find(({ id }) => id === requestId);
 
   const body = (): ReactElement => {
-    if (circle && request) return <Request key={requestId} circle={circle} request={request} />;
+    if (circle && request)
+      return <Request key={requestId} circle={circle} request={request} opening={opening} />;
     if (waiting)
-      return <WaitingCard item={waiting} title={waiting.payload.title} onCanceled={navigation.goBack} />;
+      return (
+        <WaitingCard item={waiting} title={waiting.payload.title} onCanceled={() => navigation.goBack()} />
+      );
     if (!freshness && !isFailing) return <Loading />;
     return (
       <NothingYet icon="heart" title={t(freshness ? 'help.request.gone' : 'help.unloaded.title')}>
@@ -115,7 +129,14 @@ export function HelpRequestScreen({ navigation, route }: ScreenProps<'HelpReques
     );
   };
   return (
-    <CircleScreen circleId={circleId} title={t('help.request.title')} subtitle={freshness}>
+    <CircleScreen
+      circleId={circleId}
+      title={t('help.request.title')}
+      subtitle={freshness}
+      footer={
+        opening === 'justAsked' && <Button label={t('common.ok')} onPress={() => navigation.goBack()} />
+      }
+    >
       {body()}
     </CircleScreen>
   );

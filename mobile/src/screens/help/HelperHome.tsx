@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Button, Card, Heading, Loading, NothingYet, Row, RowGroup, Text } from '../../components';
 import { t } from '../../i18n';
-import { useCircles, useViewedCircle } from '../../store/circle';
+import { type CircleView, useCircles, useViewedCircle } from '../../store/circle';
 import { newsSentence, selectHelpNews } from '../../store/help';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../utils';
@@ -56,11 +56,10 @@ function News(): ReactElement | null {
   );
 }
 
-function Promises(): ReactElement {
+function Promises({ promises }: { promises: ReturnType<typeof promisesOf<CircleView>> }): ReactElement {
   const navigation = useNavigation();
   const userId = useUserId();
   const now = useNow();
-  const promises = promisesOf(useCircles(), userId);
   return (
     <>
       <Heading kind="section">{t('help.home.promises')}</Heading>
@@ -97,6 +96,8 @@ function Promises(): ReactElement {
 export function HelperHome(): ReactElement {
   const navigation = useNavigation();
   const circle = useViewedCircle();
+  const circles = useCircles();
+  const promises = promisesOf(circles, useUserId());
   const hasTried = useAppSelector((state) => state.sync.outcome !== null);
   if (!circle) {
     if (!hasTried) return <Loading />;
@@ -112,7 +113,7 @@ export function HelperHome(): ReactElement {
   }
   return (
     <>
-      <Heading kind="section">{circleNote(circle) ?? ''}</Heading>
+      {circles.length === 1 && <Heading kind="section">{circleNote(circle) ?? ''}</Heading>}
       {circle.paused && <PausedCircle circle={circle} />}
       <RowGroup>
         {!circle.paused && (
@@ -126,8 +127,9 @@ export function HelperHome(): ReactElement {
         {!circle.paused && <HomeFeedRow />}
         <HomeCircleRow />
       </RowGroup>
+      {promises.length > 0 && <Promises promises={promises} />}
       <News />
-      <Promises />
+      {promises.length === 0 && <Promises promises={promises} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { countOpenRequests } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Row, RowGroup } from '../../components';
+import { Inline, Row, RowGroup, Tag } from '../../components';
 import { t } from '../../i18n';
 import { type CircleView, useCircles, useViewedCircle, viewCircle } from '../../store/circle';
 import { useAppDispatch } from '../../store/hooks';
@@ -42,12 +42,22 @@ export function HomeSwitcher(): ReactElement | null {
   return (
     <RowGroup>
       <Row
-        icon="repeat"
-        title={t('help.home.switch')}
-        detail={[t('help.home.viewing', { circle: titleOf(viewed) }), ...(isOpen ? [] : counts)].join('\n')}
+        title={titleOf(viewed)}
+        detail={t('help.home.switch')}
+        name={[t('help.home.switch'), t('help.home.viewing', { circle: titleOf(viewed) }), ...counts].join(
+          '. ',
+        )}
         expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
-      />
+      >
+        {!isOpen && counts.length > 0 && (
+          <Inline wrap gap="xs">
+            {counts.map((count, index) => (
+              <Tag key={index} tone="amber" label={count} />
+            ))}
+          </Inline>
+        )}
+      </Row>
       {isOpen &&
         circles.map((circle) => (
           <Row

@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import type { CircleView } from '../../store/circle';
 import { useNow } from '../../utils';
 import { AfterClosing } from './AfterClosing';
-import { neededByLine, progressLine, statusTag } from './requestWords';
+import { neededByLine, noteQuote, progressLine, statusTag } from './requestWords';
 import { type RequestActions, useRequestActions } from './useRequestActions';
 import type { PlacedRequest } from './useSteadyBoard';
 import { useUserId } from './useUserId';
@@ -39,7 +39,7 @@ export function RequestCard({ circle, placed }: { circle: CircleView; placed: Pl
     request.neededBy && neededByLine(request.neededBy, dayOf(now)),
     progressLine(request, userId, now),
   ].filter((line): line is string => Boolean(line));
-  const quote = note && t('help.line.quote', { name: note.authorName, body: note.body });
+  const quote = note && noteQuote(note);
   const urgent = request.subject?.urgent && t('help.tag.urgent');
   const spoken = [
     request.title,
@@ -59,12 +59,14 @@ export function RequestCard({ circle, placed }: { circle: CircleView; placed: Pl
         onPress={() => navigation.navigate('HelpRequest', { circleId: circle.id, requestId: request.id })}
       >
         <Stack gap="sm">
-          <Inline wrap gap="sm">
-            <Tag {...tag} />
-            {isNew && <Tag label={t('help.tag.new')} />}
-          </Inline>
+          <Tag {...tag} />
           <Text variant="heading">{request.title}</Text>
-          {urgent && <Tag label={urgent} tone="red" icon="alert-triangle" />}
+          {(isNew || urgent) && (
+            <Inline wrap gap="sm">
+              {isNew && <Tag label={t('help.tag.new')} />}
+              {urgent && <Tag label={urgent} tone="red" icon="alert-triangle" />}
+            </Inline>
+          )}
           <Stack gap="xs">
             {lines.map((line) => (
               <Text key={line} color="quiet">

@@ -78,7 +78,10 @@ export function RequestForm({
   ): { value: string; error?: string; onChangeText: (text: string) => void } => ({
     value: wording[name],
     error: errors[name],
-    onChangeText: (text) => setWording((before) => ({ ...before, [name]: text })),
+    onChangeText: (text) => {
+      setWording((before) => ({ ...before, [name]: text }));
+      setErrors({});
+    },
   });
   const words = (
     <Card>

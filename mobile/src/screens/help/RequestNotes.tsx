@@ -18,7 +18,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { timeAgo, useNow } from '../../utils';
 import { actionProblemText } from './useRequestActions';
 import { useUserId } from './useUserId';
-import { WaitingCard } from './WaitingCard';
+import { WaitingNote } from './WaitingCard';
 
 function NoteCard({
   circle,
@@ -66,13 +66,12 @@ function NoteCard({
 }
 
 /** The field is above the notes and the newest is first, so a note that arrives never moves what is being typed. */
-export function RequestNotes({
-  circle,
-  request,
-}: {
+export function RequestNotes(props: {
   circle: CircleView;
   request: HelpRequest;
+  autoFocus: boolean;
 }): ReactElement {
+  const { circle, request, autoFocus } = props;
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
@@ -94,18 +93,21 @@ export function RequestNotes({
       <Card>
         <Field
           multiline
+          autoFocus={autoFocus}
           label={t('help.notes.label')}
           hint={circle.isMine ? t('help.notes.hintMine') : t('help.notes.hint', { name: circle.ownerName })}
           value={typed}
           error={error}
-          onChangeText={setTyped}
+          onChangeText={(text) => {
+            setTyped(text);
+            setError(undefined);
+          }}
         />
         <Button variant="outline" icon="send" label={t('help.notes.send')} onPress={send} />
       </Card>
-      {waiting.map((item) => {
-        const { action } = item.payload;
-        return action.type === 'note' && <WaitingCard key={item.id} item={item} title={action.body} />;
-      })}
+      {waiting.map((item) => (
+        <WaitingNote key={item.id} item={item} />
+      ))}
       {[...request.notes].reverse().map((note) => (
         <NoteCard key={note.id} circle={circle} about={about} note={note} />
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Card, Notice, Tag, Text, useConfirm } from '../../components';
 import { t } from '../../i18n';
-import { cancelWaiting, retryWaiting, type Waiting } from '../../store/circle';
+import { cancelWaiting, retryWaiting, type Waiting, type WaitingOf } from '../../store/circle';
 import { useAppDispatch } from '../../store/hooks';
 
 const TAGS = {
@@ -67,4 +67,9 @@ export function WaitingCard({ item, title, children, onCanceled }: WaitingCardPr
       />
     </Card>
   );
+}
+
+export function WaitingNote({ item }: { item: WaitingOf<'helpAction'> }): ReactElement | null {
+  const { action } = item.payload;
+  return action.type === 'note' ? <WaitingCard item={item} title={action.body} /> : null;
 }

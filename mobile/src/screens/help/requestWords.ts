@@ -1,4 +1,4 @@
-import { type Day, dayOf, daysBetween, type HelpRequest } from '@home-safety/domain';
+import { type Day, dayOf, daysBetween, type HelpNote, type HelpRequest } from '@home-safety/domain';
 import type { IconName } from '../../components';
 import { t } from '../../i18n';
 import type { Tone } from '../../theme';
@@ -20,6 +20,10 @@ export function statusTag(
   if (!claim) return { label: t('help.tag.open'), tone: 'amber', icon: 'circle' };
   const label = claim.userId === userId ? t('help.tag.mine') : t('help.tag.claimed', { name: claim.name });
   return { label, tone: 'green', icon: 'user-check' };
+}
+
+export function noteQuote({ authorName, body }: HelpNote): string {
+  return t('help.line.quote', { name: authorName, body });
 }
 
 export function neededByLine(neededBy: Day, today: Day): string {

@@ -105,7 +105,7 @@ export function useRequestActions(circle: CircleView, request: HelpRequest): Req
       ),
       release: button('help.do.release', 'tinted', 'x', release),
       note: button('help.do.note', 'outline', 'message-circle', () =>
-        navigation.navigate('HelpRequest', ref),
+        navigation.navigate('HelpRequest', { ...ref, opening: 'toWrite' }),
       ),
       done: button('help.do.done', request.claim?.finished ? 'primary' : 'outline', 'check', () =>
         close('done'),

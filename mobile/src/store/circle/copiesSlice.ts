@@ -1,4 +1,4 @@
-import { type Circle, type HelpRequest, sameValue } from '@home-safety/domain';
+import { type Circle, type HelpRequest, isLiveRequest, sameValue } from '@home-safety/domain';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { circleForgotten } from './actions';
 
@@ -11,6 +11,12 @@ interface CopiesState {
 }
 
 const initialState: CopiesState = { byId: {} };
+
+// The slice is one stored value. Past this many characters, only the board read last is kept whole.
+const ROOM_FOR_COPIES = 700_000;
+
+const inBrief = (requests: HelpRequest[]): HelpRequest[] =>
+  requests.filter(isLiveRequest).map((request) => ({ ...request, notes: request.notes.slice(-1) }));
 
 /** Keeps the objects that have not changed, so that a refresh neither redraws nor rewrites them. */
 function reusing<Item extends { id: string }>(before: Item[], after: Item[]): Item[] {
@@ -34,7 +40,11 @@ export const copiesSlice = createSlice({
         people: reusing(before?.people ?? [], people),
         requests: reusing(before?.requests ?? [], requests),
       };
-      if (!sameValue(before, copy)) state.byId[id] = copy;
+      if (sameValue(before, copy)) return;
+      state.byId[id] = copy;
+      if (JSON.stringify(state.byId).length < ROOM_FOR_COPIES) return;
+      for (const other of Object.values(state.byId))
+        if (other.id !== id) other.requests = inBrief(other.requests);
     },
   },
   extraReducers: (builder) =>
