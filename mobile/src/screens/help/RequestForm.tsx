@@ -121,11 +121,13 @@ export function RequestForm({
         />
       }
     >
+      {start.photoKey && (
+        <RowGroup>
+          <SwitchRow icon="camera" title={t('help.ask.photo')} value={withPhoto} onChange={setWithPhoto} />
+        </RowGroup>
+      )}
       {typesFirst ? words : preview}
       <RowGroup>
-        {start.photoKey && (
-          <SwitchRow icon="camera" title={t('help.ask.photo')} value={withPhoto} onChange={setWithPhoto} />
-        )}
         <Row
           icon="calendar"
           title={t('help.ask.neededBy')}
