@@ -16,6 +16,7 @@ export const accountStrings = {
   'signIn.submit': 'Sign in',
   'signIn.noPlan': "Your plan isn't active. Please visit the website to set it up.",
   'signIn.ended': 'Please sign in again. Everything on this phone is still here.',
+  'signIn.doses': "See today's doses",
   'signIn.deleted': 'You asked us to delete your data on {day}. This account is locked.',
   'signIn.deletedNoDate': 'You asked us to delete your data. This account is locked.',
   'signIn.website': 'No account yet, or forgot your password? Visit our website: {site}',

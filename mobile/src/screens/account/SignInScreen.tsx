@@ -1,4 +1,4 @@
-import { dayOf, fieldMessages, signInSchema } from '@home-safety/domain';
+import { dayOf, fieldMessages, medicineKind, signInSchema } from '@home-safety/domain';
 import { type ReactElement, useRef, useState } from 'react';
 import {
   Button,
@@ -13,7 +13,9 @@ import {
   useConfirm,
 } from '../../components';
 import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
+import { selectRecords } from '../../store/records';
 import { signIn, type SignInFailure } from '../../store/session/actions';
 import { selectUser, websiteName } from '../../store/session/selectors';
 import type { SessionState } from '../../store/session/sessionSlice';
@@ -37,12 +39,13 @@ function failureText(failure: SignInFailure): string {
   return failure.code === 'deleted' ? deletionText(failure.requestedAt) : problemText(failure);
 }
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const confirm = useConfirm();
   const held = useAppSelector(selectUser);
   const ended = useAppSelector((state) => state.session.ended);
+  const hasMedicines = useAppSelector((state) => selectRecords(state, medicineKind).length > 0);
   const passwordField = useRef<FieldHandle>(null);
   const [email, setEmail] = useState(held?.email ?? '');
   const [password, setPassword] = useState('');
@@ -83,6 +86,14 @@ export function SignInScreen(): ReactElement {
         </Text>
       )}
       {ended && !failure && <Notice tone="amber" icon="info" message={endText(ended)} live />}
+      {hasMedicines && (
+        <Button
+          variant="outline"
+          icon="clock"
+          label={t('signIn.doses')}
+          onPress={() => navigation.navigate('Doses', { doseIds: [] })}
+        />
+      )}
       <Card>
         <Field
           label={t('signIn.email')}
