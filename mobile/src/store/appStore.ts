@@ -6,7 +6,7 @@ import { type OpenedStore, openStore, SESSION_KEY } from './openStore';
 import { writeSlice } from './persistence';
 import { accountPrefix } from './savedValues';
 import type { SessionState } from './session/sessionSlice';
-import { selectUnsentCount } from './sync/unsent';
+import { selectHasUnsent } from './sync/unsent';
 import type { AppStore, StoreFeature } from './types';
 
 type Listener = (store: Promise<AppStore>) => void;
@@ -44,7 +44,7 @@ async function handOver({ store, close }: OpenedStore, next: NextSession): Promi
   if (leavingId) {
     await runSteps(store, 'leave');
     await clearToken(leavingId);
-    if (next.ended?.reason === 'deleted' || selectUnsentCount(store.getState()) === 0) {
+    if (next.ended?.reason === 'deleted' || !selectHasUnsent(store.getState())) {
       await runSteps(store, 'erase');
       const keys = await storage.keys();
       await storage.remove(keys.filter((key) => key.startsWith(accountPrefix(leavingId))));

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import App from '../../App';
 import { buildSettings } from '../../src/device/settings';
@@ -29,7 +29,7 @@ export async function press(name: string | RegExp) {
 
 /** Stops the store's timers and empties the phone. */
 export async function resetApp() {
-  screen.unmount();
+  cleanup();
   await changeSession({ standing: null, ended: null });
   await AsyncStorage.clear();
 }

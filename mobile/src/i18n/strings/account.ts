@@ -28,11 +28,8 @@ export const accountStrings = {
   'signOut.cancel': 'Stay signed in',
   'signOut.reminders': 'Medicine reminders will stop on this phone.',
   'signOut.password': 'You will need your password to sign in again.',
-  'signOut.unsent': {
-    one: '1 change has not been sent yet. It will be sent the next time this account signs in on this phone.',
-    other:
-      '{count} changes have not been sent yet. They will be sent the next time this account signs in on this phone.',
-  },
+  'signOut.unsent':
+    'Some changes have not been sent yet. They will be sent the next time this account signs in on this phone.',
 
   'home.morning': 'Good morning, {name}',
   'home.afternoon': 'Good afternoon, {name}',
@@ -40,18 +37,10 @@ export const accountStrings = {
 
   'sync.sent': 'Everything is saved and sent.',
   'sync.checking': 'Checking for updates…',
-  'sync.sending': {
-    one: '1 change is saved on this phone. Sending…',
-    other: '{count} changes are saved on this phone. Sending…',
-  },
-  'sync.waiting': {
-    one: "1 change is saved on this phone. We'll send it when we can connect.",
-    other: "{count} changes are saved on this phone. We'll send them when we can connect.",
-  },
-  'sync.waitingForPlan': {
-    one: '1 change is saved on this phone. It will be sent when your own plan is active.',
-    other: '{count} changes are saved on this phone. They will be sent when your own plan is active.',
-  },
+  'sync.sending': 'Your changes are saved on this phone. Sending…',
+  'sync.waiting': "Your changes are saved on this phone. We'll send them when we can connect.",
+  'sync.waitingForPlan':
+    'Your changes are saved on this phone. They will be sent when your own plan is active.',
   'sync.offline': "You're offline. Everything is saved.",
   'sync.notUpdated': "Everything is saved. We couldn't check for updates just now.",
   'sync.refused': 'Saved on this phone, but not sent',

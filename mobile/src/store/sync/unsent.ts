@@ -3,11 +3,8 @@ import { forgetRefusals } from '../records/pushing';
 import type { AppThunk, RootState } from '../types';
 import { syncNow } from './index';
 
-export function selectUnsentCount(state: RootState): number {
-  return features.reduce(
-    (sum, feature) => sum + (feature.countUnsent?.(state) ?? 0),
-    state.records.outbox.size,
-  );
+export function selectHasUnsent(state: RootState): boolean {
+  return state.records.outbox.size > 0 || features.some((feature) => feature.countUnsent?.(state));
 }
 
 /** What the server said of the first record that it would not take. */
