@@ -1,4 +1,4 @@
 export const buildSettings = {
-  serverAddress: (process.env.EXPO_PUBLIC_API_URL as string | undefined) ?? window.location.origin,
-  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN as string | undefined,
+  serverAddress: (process.env.EXPO_PUBLIC_API_URL) ?? window.location.origin,
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
 };

@@ -25,7 +25,7 @@ const PREFERENCES_KEY = 'device/preferences';
 export interface OpenedStore {
   store: AppStore;
   /** Stops its work and its writes. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 /** Opens the store of the account that this phone holds. Rejects, having changed nothing, if a read fails. */

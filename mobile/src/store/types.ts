@@ -11,7 +11,7 @@ export interface Services extends RecordsServices {
   accountId: string;
   sync: SyncRunner;
   /** Writes the persisted slices now. False if the phone could not store them. */
-  flush(): Promise<boolean>;
+  flush: () => Promise<boolean>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

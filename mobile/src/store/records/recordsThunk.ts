@@ -8,8 +8,8 @@ export interface RecordsServices {
   /** Our backend, signed in as this store's account. */
   api: AxiosInstance;
   vault: Vault;
-  stampSource(): StampSource;
-  report(error: unknown): void;
+  stampSource: () => StampSource;
+  report: (error: unknown) => void;
 }
 
 export interface HasRecords {
