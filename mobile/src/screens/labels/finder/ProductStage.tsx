@@ -64,7 +64,9 @@ export function ProductStage({ name, route, otherName, onDone }: ProductStagePro
 function ProductRow({ product, onPress }: { product: LabelProduct; onPress: () => void }): ReactElement {
   const { notes, strengths, isCombination, applicationNumber } = product;
   const form = formInWords(notes);
-  const facts = [ingredientsInWords(notes), strengths.join(', '), form].filter(Boolean);
+  // A bare list of amounts could be paired with the wrong ingredients. The next step quotes them together.
+  const amounts = isCombination ? '' : strengths.join(', ');
+  const facts = [ingredientsInWords(notes), amounts, form].filter(Boolean);
   const origin = [
     notes.maker && t('labels.product.maker', { maker: notes.maker }),
     !applicationNumber && t('labels.product.unapproved'),
