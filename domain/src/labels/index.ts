@@ -4,6 +4,7 @@ import { labelsKind } from './kind';
 export * from './choices';
 export * from './kind';
 export { nameKey, readableName } from './names';
+export * from './overview';
 export * from './passages';
 export { type LabelProduct, type LabelUpdate, labelUpdate, readProduct } from './product';
 export { quoteLabel } from './quote';

@@ -1,13 +1,12 @@
 import {
   type LabelNotes,
-  type LabelTopic,
   type LabelTopicName,
-  labelTopics,
   nameKey,
-  openingOf,
+  type OpenTopic,
+  overviewOf,
 } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import {
   Card,
   Heading,
@@ -37,26 +36,20 @@ const ICONS: Record<LabelTopicName, IconName> = {
   directions: 'list',
 };
 
-/** These begin on the medicine's own screen. The others are one tap away. */
-const OPEN_TOPICS: readonly LabelTopicName[] = ['patientGuide', 'boxedWarning', 'purpose'];
-
-export function LabelOverview({
-  medicineId,
-  notes,
-}: {
+interface LabelOverviewProps {
   medicineId: string;
   notes: LabelNotes;
-}): ReactElement {
+  /** Goes last. */
+  children: ReactNode;
+}
+
+export function LabelOverview({ medicineId, notes, children }: LabelOverviewProps): ReactElement {
   const navigation = useNavigation();
-  const topics = useMemo(() => labelTopics(notes.sections), [notes]);
-  const has = (wanted: LabelTopicName): boolean => topics.some(({ name }) => name === wanted);
-  // A patient guide says what the medicine is for in plainer words.
-  const isOpen = ({ name }: LabelTopic): boolean =>
-    OPEN_TOPICS.includes(name) && !(name === 'purpose' && has('patientGuide'));
+  const { open, folded } = overviewOf(notes);
+  // All that follows the first section starts below the screen's edge, so it is drawn a moment later.
+  const drawsAll = useDeferredValue(true, false);
   const contents =
     nameKey(notes.ingredients.join()) === nameKey(notes.product) ? '' : ingredientsInWords(notes);
-  const folded = topics.filter((topic) => !isOpen(topic));
-  const open = (topic: LabelTopicName): void => navigation.navigate('LabelTopic', { medicineId, topic });
 
   return (
     <>
@@ -67,26 +60,32 @@ export function LabelOverview({
         ))}
         <LabelSource notes={notes} />
       </Stack>
-      {has('boxedWarning') && has('patientGuide') && (
+      {open[1]?.name === 'boxedWarning' && (
         <Tag tone="red" icon={ICONS.boxedWarning} label={t('labels.notes.hasBoxedWarning')} />
       )}
-      {topics.filter(isOpen).map((topic) => (
-        <OpenTopic key={topic.name} topic={topic} onKeepReading={() => open(topic.name)} />
+      {(drawsAll ? open : open.slice(0, 1)).map((topic) => (
+        <TopicCard key={topic.name} medicineId={medicineId} topic={topic} />
       ))}
-      {folded.length > 0 && (
+      {drawsAll && folded.length > 0 && (
         <RowGroup>
-          {folded.map(({ name }) => (
-            <Row key={name} icon={ICONS[name]} title={t(`labels.topic.${name}`)} onPress={() => open(name)} />
+          {folded.map((topic) => (
+            <Row
+              key={topic}
+              icon={ICONS[topic]}
+              title={t(`labels.topic.${topic}`)}
+              onPress={() => navigation.navigate('LabelTopic', { medicineId, topic })}
+            />
           ))}
         </RowGroup>
       )}
+      {drawsAll && children}
     </>
   );
 }
 
-function OpenTopic({ topic, onKeepReading }: { topic: LabelTopic; onKeepReading: () => void }): ReactElement {
+const TopicCard = memo(function TopicCard({ medicineId, topic }: { medicineId: string; topic: OpenTopic }) {
+  const navigation = useNavigation();
   const styles = useStyles();
-  const { passages, isWhole } = useMemo(() => openingOf(topic), [topic]);
   const title = t(`labels.topic.${topic.name}`);
   const tone = topic.name === 'boxedWarning' ? 'red' : 'brand';
   return (
@@ -98,12 +97,17 @@ function OpenTopic({ topic, onKeepReading }: { topic: LabelTopic; onKeepReading:
           {tone === 'red' && <Text color="quiet">{t('labels.notes.boxedMeans')}</Text>}
         </Stack>
       </Inline>
-      <Passages passages={passages} />
-      {!isWhole && <KeepReading name={title} onPress={onKeepReading} />}
+      <Passages passages={topic.passages} />
+      {!topic.isWhole && (
+        <KeepReading
+          name={title}
+          onPress={() => navigation.navigate('LabelTopic', { medicineId, topic: topic.name })}
+        />
+      )}
       <ReadAloud variant="primary" name={title} text={topic.texts.join('\n')} />
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   boxed: { borderWidth: 3, borderColor: colors.tones.red.ink },

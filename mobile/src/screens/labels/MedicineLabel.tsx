@@ -61,13 +61,8 @@ function AttachedLabel({ medicineId, label }: { medicineId: string; label: Label
     if (agreed) await dispatch(setMedicineLabel(medicineId, { name, label: null }));
   }
 
-  return (
+  const actions = (
     <>
-      {notes === 'missing' ? (
-        <Text>{t('labels.notes.missing', { product: label.product })}</Text>
-      ) : (
-        <LabelOverview medicineId={medicineId} notes={notes} />
-      )}
       <Button
         variant="tinted"
         icon="refresh-cw"
@@ -77,6 +72,18 @@ function AttachedLabel({ medicineId, label }: { medicineId: string; label: Label
       />
       {refresh && refresh !== 'checking' && <RefreshNotice result={refresh} />}
       <Button variant="tinted" icon="x-circle" label={t('labels.remove')} onPress={remove} />
+    </>
+  );
+  if (notes !== 'missing')
+    return (
+      <LabelOverview medicineId={medicineId} notes={notes}>
+        {actions}
+      </LabelOverview>
+    );
+  return (
+    <>
+      <Text>{t('labels.notes.missing', { product: label.product })}</Text>
+      {actions}
     </>
   );
 }

@@ -7,10 +7,13 @@ import {
   labelUpdate,
   type LabelUpdate,
   medicineKind,
+  overviewOf,
   setIdQuery,
 } from '@home-safety/domain';
+import { useEffect } from 'react';
 import { fetchLabels, labelServiceProblem } from '../../api/openFda';
-import { saveRecords, selectRecord, useRecord, useShelves } from '../records';
+import { useAppDispatch } from '../hooks';
+import { loadShelves, saveRecords, selectRecord, selectRecords, useRecord, useShelves } from '../records';
 import { selectIsOnline } from '../sync';
 import type { AppThunk } from '../types';
 import type { LookupProblem } from './useLookup';
@@ -20,6 +23,30 @@ export function useLabelNotes(setId: string | null): LabelNotes | 'loading' | 'm
   const isRead = useShelves(labelsKind, setId === null ? [] : [labelsKind.shelfOf(setId)]);
   const label = useRecord(labelsKind, setId);
   return label?.notes ?? (isRead ? 'missing' : 'loading');
+}
+
+/** Long enough for the screen that asks to be drawn first. */
+const READ_AHEAD_DELAY_MS = 200;
+
+/** Reads the labels of the listed medicines from storage ahead of the tap that opens one. */
+export function useLabelsReadAhead(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const timer = setTimeout(() => void dispatch(readAttachedLabels()), READ_AHEAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch]);
+}
+
+// One at a time, so that a tap on the list never waits behind more than one label.
+function readAttachedLabels(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const { identity } of selectRecords(getState(), medicineKind)) {
+      if (!identity.label) continue;
+      if (!(await dispatch(loadShelves(labelsKind, [labelsKind.shelfOf(identity.label.setId)])))) return;
+      const label = selectRecord(getState(), labelsKind, identity.label.setId);
+      if (label) overviewOf(label.notes);
+    }
+  };
 }
 
 export function saveLabel(notes: LabelNotes): AppThunk<Promise<boolean>> {
