@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement, useState } from 'react';
-import { Button, Heading, Loading, NothingYet } from '../../components';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { Button, Heading, Loading, NothingYet, useAnnouncement } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { type CircleView, useCircle, useWaiting } from '../../store/circle';

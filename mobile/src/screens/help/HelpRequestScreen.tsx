@@ -1,8 +1,17 @@
 import { dayOf, type HelpRequest, isLiveRequest, shiftDay } from '@home-safety/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, Card, Loading, NothingYet, Notice, Quote, Tag, Text } from '../../components';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import {
+  Button,
+  Card,
+  Loading,
+  NothingYet,
+  Notice,
+  Quote,
+  Tag,
+  Text,
+  useAnnouncement,
+} from '../../components';
 import { shareText } from '../../device/shareSheet';
 import { t } from '../../i18n';
 import type { Routes, ScreenProps } from '../../navigation/routes';

@@ -5,6 +5,7 @@ import {
   helpNewsSince,
   type HelpRequest,
   isLiveRequest,
+  MINUTE_MS,
 } from '@home-safety/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -13,6 +14,8 @@ import type { CircleView } from '../../store/circle';
 import { markSeen, newsSentence, selectHelpNews, viewerIn } from '../../store/help';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useUserId } from './useUserId';
+
+const AWAY_MS = 2 * MINUTE_MS;
 
 /** A request as it is now, and as it was when the board was laid out. */
 export interface PlacedRequest {
@@ -26,6 +29,7 @@ interface Layout {
   requests: HelpRequest[];
   newIds: string[];
   isFocused: boolean;
+  loadedAt: number | null;
 }
 
 export interface SteadyBoard {
@@ -51,6 +55,7 @@ export function useSteadyBoard(circle: CircleView): SteadyBoard {
     requests: circle.requests,
     newIds: news.filter((item) => item.circle.id === circle.id).map(({ request }) => request.id),
     isFocused,
+    loadedAt: circle.loadedAt,
   });
   const [layout, setLayout] = useState(layOut);
 
@@ -59,9 +64,12 @@ export function useSteadyBoard(circle: CircleView): SteadyBoard {
   const arrivals = circle.requests.filter((request) => isLiveRequest(request) && !hasCard(request.id)).length;
   // A member's new request is their own doing, and on a board with no cards there is nothing to move.
   const placesAtOnce = circle.isMine || !layout.requests.some(isLiveRequest);
-  const wasBlank = layout.requests.length === 0 && circle.requests.length > 0;
-  if (layout.isFocused !== isFocused) setLayout(isFocused ? layOut() : { ...layout, isFocused });
-  else if (wasBlank || (arrivals > 0 && placesAtOnce)) setLayout(layOut());
+  // The first answer after time away replaces an old copy, whose layout is not worth keeping.
+  const wasAway = (circle.loadedAt ?? 0) - (layout.loadedAt ?? 0) > AWAY_MS;
+  if (wasAway || (arrivals > 0 && placesAtOnce) || (isFocused && !layout.isFocused)) setLayout(layOut());
+  else if (layout.isFocused !== isFocused || layout.loadedAt !== circle.loadedAt) {
+    setLayout({ ...layout, isFocused, loadedAt: circle.loadedAt });
+  }
 
   useEffect(() => {
     if (isFocused)
