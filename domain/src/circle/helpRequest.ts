@@ -1,14 +1,7 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '../calendar';
 import { recordIdSchema } from '../records';
-import {
-  phoneMadeIdSchema,
-  photoKeySchema,
-  remarkSchema,
-  requiredLine,
-  requiredText,
-  typedText,
-} from './shared';
+import { phoneMadeIdSchema, remarkSchema, requiredLine, requiredText, typedText } from './shared';
 
 export const MAX_LIVE_REQUESTS = 30;
 export const CLOSED_REQUESTS_KEPT = 20;
@@ -39,7 +32,7 @@ export type HelpWording = z.infer<typeof helpWordingSchema>;
 export const newHelpRequestSchema = helpWordingSchema.extend({
   id: phoneMadeIdSchema,
   subject: helpSubjectSchema.nullable(),
-  photoKey: photoKeySchema.nullable(),
+  photoKey: recordIdSchema.nullable(),
 });
 export type NewHelpRequest = z.infer<typeof newHelpRequestSchema>;
 

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '../calendar';
+import { recordIdSchema } from '../records';
 import { readingsSchema } from '../wellness';
-import { photoKeySchema, typedText } from './shared';
+import { typedText } from './shared';
 
 const count = z.int().min(0).max(100_000);
 
 /** A post is a snapshot of exactly its preview: nothing here points back at the member's records. */
 export const postContentSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('checkin'), day: daySchema, readings: readingsSchema }),
-  z.strictObject({ type: z.literal('photo'), photoKey: photoKeySchema }),
+  z.strictObject({ type: z.literal('photo'), photoKey: recordIdSchema }),
   z.strictObject({
     type: z.literal('safety_summary'),
     day: daySchema,

@@ -6,8 +6,6 @@ export const accountIdSchema = z.uuid('That is not a circle we know.');
 /** Made on the phone, so that sending twice stores once. */
 export const phoneMadeIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{7,63}$/);
 
-export const photoKeySchema = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,159}$/);
-
 // Spaces and the invisible characters that pasting brings along.
 const BLANK = /^[\s\u200b-\u200f\u2060]*$/;
 
