@@ -7,7 +7,7 @@ import {
   toParts,
   toPassages,
 } from '@home-safety/domain';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Card, Loading, Notice, Screen, Text, useTheme } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,8 +20,6 @@ import { KeepReading, LabelSource, Passages } from './Passages';
 /** About three screens of large type at first, then six a press. */
 const LENGTH_AT_FIRST = 1500;
 const LENGTH_PER_PRESS = 3000;
-/** Drawn first, so that the screen opens at once. */
-const ONE_SCREEN = 500;
 
 export function LabelTopicScreen({ route }: ScreenProps<'LabelTopic'>): ReactElement {
   const { medicineId, topic } = route.params;
@@ -42,8 +40,7 @@ function Topic({ notes, topic }: { notes: LabelNotes; topic: LabelTopicName }): 
     const texts = labelTopics(notes.sections).find(({ name }) => name === topic)?.texts ?? [];
     return { text: texts.join('\n'), passages: texts.flatMap(toPassages) };
   }, [notes, topic]);
-  const isSettled = useDeferredValue(true, false);
-  const count = passagesWithin(passages, isSettled ? length : ONE_SCREEN);
+  const count = passagesWithin(passages, length);
   const wholeParts = useMemo(() => toParts(passages), [passages]);
   // Stop stays in view as the member scrolls. At large text nothing is pinned, so it goes first instead.
   const { isLargeText } = useTheme();
