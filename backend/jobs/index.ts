@@ -1,6 +1,5 @@
 import { MongoBackend } from '@agendajs/mongo-backend';
 import { Agenda } from 'agenda';
-import type { Db } from 'mongodb';
 import type { Context } from '../context';
 import { database } from '../models/database';
 import { eraseDueAccounts } from '../services/deletion';
@@ -17,7 +16,7 @@ const FINISH_WITHIN_MS = 5000;
 /** Returns the function that stops them. */
 export async function startJobs(context: Context): Promise<() => Promise<void>> {
   const { log, settings } = context;
-  const backend = new MongoBackend({ mongo: database() as unknown as Db, collection: 'jobs' });
+  const backend = new MongoBackend({ mongo: database(), collection: 'jobs' });
   const agenda = new Agenda({ backend, processEvery: '30 seconds' });
   const stop = new AbortController();
   agenda.on('error', (err) => log.error({ err }, 'job queue failed'));
