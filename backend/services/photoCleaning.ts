@@ -29,11 +29,12 @@ export function cleanPhoto(source: string | Buffer): Promise<Buffer> {
       const photo = sharp(source, { limitInputPixels: false, failOn: 'error' });
       const { width, height } = await photo.metadata();
       if (width * height > MAX_PHOTO_PIXELS) throw photoTooLarge();
+      // Optimized coding saves few bytes, and holds the whole picture in memory.
       return await photo
         .autoOrient()
         .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
         .flatten({ background: 'white' })
-        .jpeg({ quality: 82 })
+        .jpeg({ quality: 82, optimiseCoding: false })
         .toBuffer();
     } catch (error) {
       throw error instanceof Refusal ? error : notAPhoto();

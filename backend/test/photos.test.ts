@@ -16,7 +16,7 @@ const chunksOf = ({ id }) =>
 
 test('a photo comes back upright and small, with no location or other metadata', async () => {
   const ruth = await server.member();
-  const sent = await jpegWithLocation(4000, 3000);
+  const sent = await jpegWithLocation(2000, 1500);
   expect((await sharp(sent).metadata()).exif?.includes('SecretCamera')).toBe(true);
   expect((await uploadPhoto(ruth, 'room', sent)).body).toEqual({ key: 'room' });
   const { body, headers } = await read(await linkOf(ruth, 'room'));
@@ -45,7 +45,7 @@ test.each([
   ],
   ['half a JPEG', async () => (await jpegWithLocation(900, 900)).subarray(0, 2500), 415, 'not_a_photo'],
   ['too many bytes', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, 'photo_too_large'],
-  ['too many pixels', () => jpegWithLocation(4000, 4000), 413, 'photo_too_large'],
+  ['too many pixels', () => jpegWithLocation(2000, 2000), 413, 'photo_too_large'],
 ])('%s is refused, and nothing is kept', async (_name, make, status, code) => {
   const ruth = await server.member();
   expect(await uploadPhoto(ruth, 'bad', await make())).toMatchObject({ status, body: { error: { code } } });

@@ -4,8 +4,8 @@ import { recordIdSchema } from '../records';
 
 export const MAX_PHOTO_BYTES = 10_000_000;
 
-/** Enough for a 12-megapixel camera. The app sends far less. */
-export const MAX_PHOTO_PIXELS = 13_000_000;
+/** Above the largest that the app sends, `PHOTO_EDGE` squared. It bounds the memory that decoding takes. */
+export const MAX_PHOTO_PIXELS = 3_000_000;
 
 /** The longest side of a stored photo. */
 export const PHOTO_EDGE = 1600;
