@@ -14,6 +14,7 @@ const schema = new Schema<StoredRecordDoc>(
   { _id: String, owner: String, kind: String, revision: Number, json: String },
   { versionKey: false },
 );
-schema.index({ owner: 1, revision: 1, kind: 1 });
+schema.index({ owner: 1, revision: 1 });
+schema.index({ owner: 1, kind: 1, revision: 1 });
 
 export const StoredRecord = model('StoredRecord', schema, 'records');

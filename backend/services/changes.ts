@@ -35,6 +35,8 @@ async function readPage(
     { owner, revision: { $gt: after }, ...(kind && { kind }) },
     { sort: { revision: 1 }, limit: PAGE_RECORDS + 1, batchSize: 128, projection: { _id: 0, owner: 0 } },
   );
+  // Left to itself, the planner may reuse a plan that reads all of an owner's records to find one kind.
+  docs.hint({ owner: 1, ...(kind && { kind: 1 }), revision: 1 });
   const records: PullReply['records'] = [];
   let revision = after;
   let bytes = 0;
