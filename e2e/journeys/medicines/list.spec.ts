@@ -16,7 +16,7 @@ test('a day on the list: marking, Undo, an early dose, offline, and correcting y
     Warfarin: { times: ['22:00'], doseText: '5 mg' },
   });
   const phone = await openPhone({ account: member, now: monday('19:10'), permissions });
-  await expect(phone.button(/^Medicines, Due now: 2 medicines, 7:00 PM 1 dose not marked/)).toBeVisible();
+  await expect(phone.button(/^Medicines, Due 7:00 PM 2 medicines 1 not marked/)).toBeVisible();
   await phone.audit('home-with-doses');
   await phone.press(/^Medicines/);
   await expect(phone.text('Today: 0 of 4 taken')).toBeVisible();

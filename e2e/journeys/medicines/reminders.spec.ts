@@ -49,7 +49,7 @@ test('several doses share a reminder, the follow-up names what is left, and both
     Metformin: { times: ['08:00', '23:30'] },
   });
   const phone = await openPhone({ account: member, now: monday('07:40'), permissions });
-  await phone.press(/^Medicines, Next: 3 medicines, 8:00 AM/);
+  await phone.press(/^Medicines, Next: 8:00 AM 3 medicines/);
   await expect(phone.text('Next reminder: today at 8:00 AM')).toBeVisible();
 
   await phone.advanceTo(monday('08:00'));

@@ -13,10 +13,10 @@ export const medicinesStrings = {
 
   'medicines.home.none': 'Add your first',
   'medicines.home.listed': { one: '1 on your list', other: '{count} on your list' },
-  'medicines.home.due': 'Due now: {what}, {when}',
-  'medicines.home.unmarked': { one: '1 dose not marked', other: '{count} doses not marked' },
-  'medicines.home.next': 'Next: {what}, {when}',
-  'medicines.home.several': '{count} medicines',
+  'medicines.home.due': 'Due {when}',
+  'medicines.home.unmarked': '{count} not marked',
+  'medicines.home.next': 'Next: {when}',
+  'medicines.home.several': { one: '1 medicine', other: '{count} medicines' },
   'medicines.home.checkReminders': 'Check reminders',
 
   'medicines.dueNow': 'Due now',
@@ -68,7 +68,7 @@ export const medicinesStrings = {
   'medicines.delete.confirm': 'Delete',
 
   'medicines.history.title': 'Last 7 days',
-  'medicines.history.empty': 'No doses were scheduled in the last 7 days.',
+  'medicines.history.empty': 'Doses will be listed here once their time has come.',
   'medicines.history.hint': "Tap one of today's or yesterday's to correct it.",
   'medicines.history.tally': '{taken} of {count} taken',
   'medicines.history.row': '{name}, {detail}, {state}',

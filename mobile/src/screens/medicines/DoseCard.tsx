@@ -1,11 +1,22 @@
 import { canMark, dayOf, type Dose, type DoseAnswer, doseStateOf, sameValue } from '@home-safety/domain';
 import { memo, type ReactElement, useState } from 'react';
-import { Button, Card, Heading, makeStyles, Stack, Tag, Text, useConfirm } from '../../components';
+import {
+  Button,
+  Card,
+  Heading,
+  Icon,
+  Inline,
+  makeStyles,
+  Stack,
+  Text,
+  useConfirm,
+  useTheme,
+} from '../../components';
 import { t } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { markDoses, unmarkDose } from '../../store/medicines';
 import { announce, clockTime, dayInWords } from '../../utils';
-import { stateTagOf, whenInWords } from './words';
+import { type StateTag, stateTagOf, whenInWords } from './words';
 
 interface DoseCardProps {
   dose: Dose;
@@ -21,7 +32,6 @@ function questionFor({ day, dueAt }: Dose, now: number): string {
 function DoseCardBody({ dose, now }: DoseCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const styles = useStyles();
   // Once marked, the card keeps the height it had, so that the next one does not slide under the finger.
   const [openHeight, setOpenHeight] = useState<number>();
   const { id, name, doseText, dueAt } = dose;
@@ -58,8 +68,8 @@ function DoseCardBody({ dose, now }: DoseCardProps): ReactElement {
         <Text color="quiet">{doseText}</Text>
       </Stack>
       {dose.answer || !isMarkable ? (
-        <Stack key="marked" style={[styles.marked, { minHeight: openHeight }]}>
-          <Tag {...stateTagOf(dose, now)} />
+        <Stack key="marked" style={{ minHeight: openHeight }}>
+          <Outcome {...stateTagOf(dose, now)} />
           {isMarkable && (
             <Button
               {...named(t('common.undo'))}
@@ -94,4 +104,22 @@ function DoseCardBody({ dose, now }: DoseCardProps): ReactElement {
 /** Doses are derived afresh on each change, so they are compared by value. */
 export const DoseCard = memo(DoseCardBody, sameValue);
 
-const useStyles = makeStyles(() => ({ marked: { justifyContent: 'space-between' } }));
+/** Fills the place of the buttons, to be read at arm's length. */
+function Outcome({ label, tone, icon }: StateTag): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const styles = useStyles();
+  return (
+    <Inline style={[styles.outcome, { backgroundColor: colors.tones[tone].tint }]}>
+      {!isLargeText && <Icon name={icon} color={tone} />}
+      <Stack grow>
+        <Text variant="heading" color={tone} beside={24}>
+          {label}
+        </Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  outcome: { flexGrow: 1, paddingVertical: space.md, paddingHorizontal: 12, borderRadius: radius.input },
+}));

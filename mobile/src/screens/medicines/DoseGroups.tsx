@@ -13,10 +13,16 @@ const TIMING_WORDS = {
   later: 'medicines.later',
 } as const;
 
-function headingOf(dose: Dose, now: number): string {
+function headingOf({ day, dueAt }: Dose, group: Dose[], now: number): string {
   const today = dayOf(now);
-  const when = dose.day === today ? t(TIMING_WORDS[doseTimingOf(dose, now)]) : dayInWords(dose.day, today);
-  return both(when, clockTime(dose.dueAt));
+  // "Due now" over doses that are all marked could bring a second one.
+  const open = day === today ? group.find((dose) => !dose.answer) : undefined;
+  return both(open ? t(TIMING_WORDS[doseTimingOf(open, now)]) : dayInWords(day, today), clockTime(dueAt));
+}
+
+/** Long past and not known to be taken: the pharmacy's number belongs beside it. */
+export function mayBeMissed(dose: Dose, now: number): boolean {
+  return dose.answer !== 'taken' && doseTimingOf(dose, now) === 'overdue';
 }
 
 /** Cards under a heading for each time, in the order given. */
@@ -26,10 +32,10 @@ export function DoseGroups({ doses, now }: { doses: readonly Dose[]; now: number
     <>
       {firsts.map((first) => {
         const group = doses.filter(({ dueAt }) => dueAt === first.dueAt);
-        const missed = group.find((dose) => dose.answer !== 'taken' && doseTimingOf(dose, now) === 'overdue');
+        const missed = group.find((dose) => mayBeMissed(dose, now));
         return (
           <Fragment key={first.dueAt}>
-            <Heading kind="section">{headingOf(first, now)}</Heading>
+            <Heading kind="section">{headingOf(first, group, now)}</Heading>
             {group.map((dose) => (
               <DoseCard key={dose.id} dose={dose} now={now} />
             ))}

@@ -1,4 +1,4 @@
-import { dayOf, DOSE_HISTORY_DAYS, dosesOn, lastDays } from '@home-safety/domain';
+import { dayOf, DOSE_HISTORY_DAYS, dosesOn, doseStateOf, lastDays } from '@home-safety/domain';
 import type { ReactElement } from 'react';
 import { Heading, ListScreen, NothingYet, RowGroup, Stack } from '../../components';
 import { t } from '../../i18n';
@@ -14,7 +14,10 @@ export function DoseHistoryScreen(): ReactElement {
   const today = dayOf(now);
   const days = lastDays(today, DOSE_HISTORY_DAYS)
     .reverse()
-    .map((day) => ({ day, doses: dosesOn(records, day) }))
+    .map((day) => ({
+      day,
+      doses: dosesOn(records, day).filter((dose) => doseStateOf(dose, now) !== 'later'),
+    }))
     .filter(({ doses }) => doses.length > 0);
 
   return (

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { type IconName, Row, Tag } from '../../components';
 import { t } from '../../i18n';
 import { clockTime } from '../../utils';
-import { both, stateTagOf } from './words';
+import { stateTagOf } from './words';
 
 interface DoseRowProps {
   dose: Dose;
@@ -18,7 +18,7 @@ const iconOf = ({ time }: Dose): IconName => (time >= '05:00' && time < '18:00' 
 function DoseRowBody({ dose, now, upcoming }: DoseRowProps): ReactElement {
   const navigation = useNavigation();
   const tag = stateTagOf(dose, now);
-  const detail = both(clockTime(dose.dueAt), dose.doseText);
+  const detail = `${clockTime(dose.dueAt)}\n${dose.doseText}`;
   return (
     <Row
       title={dose.name}

@@ -9,7 +9,7 @@ import { screenRequested } from '../../store/screenRequestSlice';
 import { selectHasOwnPlan, selectIsSignedIn } from '../../store/session/selectors';
 import { announce, useNow } from '../../utils';
 import { CallPharmacyButton } from '../pharmacy/CallPharmacyButton';
-import { DoseGroups } from './DoseGroups';
+import { DoseGroups, mayBeMissed } from './DoseGroups';
 
 /** The doses of one reminder. It needs no session, so it also stands in for the list once that has ended. */
 export function DosesScreen({ route, navigation }: ScreenProps<'Doses'>): ReactElement {
@@ -56,7 +56,9 @@ export function DosesScreen({ route, navigation }: ScreenProps<'Doses'>): ReactE
           onPress={markAll}
         />
       )}
-      <CallPharmacyButton medicineId={doses.length === 1 ? doses[0]?.medicineId : undefined} />
+      {!doses.some((dose) => mayBeMissed(dose, now)) && (
+        <CallPharmacyButton medicineId={doses.length === 1 ? doses[0]?.medicineId : undefined} />
+      )}
       {doses.length > 0 && others.length > 0 && <Heading>{t('medicines.doses.rest')}</Heading>}
       <DoseGroups doses={others} now={now} />
       {canOpenList && (

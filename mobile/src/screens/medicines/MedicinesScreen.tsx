@@ -12,7 +12,7 @@ import { CallPharmacyButton } from '../pharmacy/CallPharmacyButton';
 import { ReminderProof } from './ReminderProof';
 import { ReminderWarnings } from './ReminderWarnings';
 import { TodaysDoses } from './TodaysDoses';
-import { both, routineInWords } from './words';
+import { routineInWords } from './words';
 
 export function MedicinesScreen({ route }: ScreenProps<'Medicines'>): ReactElement {
   const records = useAppSelector(selectMedicineRecords);
@@ -76,7 +76,7 @@ const WholeList = memo(function WholeList({ hasLog }: { hasLog: boolean }): Reac
             key={id}
             icon="file-text"
             title={identity.name}
-            detail={both(doseText, routineInWords(routineOf(schedule)))}
+            detail={`${doseText}\n${routineInWords(routineOf(schedule))}`}
             onPress={() => navigation.navigate('Medicine', { medicineId: id })}
           />
         ))}

@@ -1,4 +1,4 @@
-import { type Medicine, type Pharmacy, pharmacyFor, routineOf } from '@home-safety/domain';
+import { type Medicine, type Pharmacy, routineOf } from '@home-safety/domain';
 import type { ReactElement } from 'react';
 import { Card, Heading, Icon, type IconName, Inline, Screen, Stack, Text, useTheme } from '../../components';
 import { t } from '../../i18n';
@@ -16,7 +16,7 @@ import { routineInWords } from './words';
 function entryOf(medicine: Medicine, pharmacies: readonly Pharmacy[]): ListEntry {
   const routine = routineOf(medicine.schedule);
   const { prescriptionNumber: number } = medicine;
-  const pharmacy = pharmacies.length > 1 ? pharmacyFor(pharmacies, medicine.pharmacyId) : undefined;
+  const pharmacy = pharmacies.find(({ id }) => id === medicine.pharmacyId);
   return {
     id: medicine.id,
     name: medicine.identity.name,

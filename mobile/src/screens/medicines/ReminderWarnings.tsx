@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   askForReminders,
   openReminderSettings,
-  permissionAsked,
+  permissionPostponed,
   reconcileReminders,
   remindersNeedOpenPage,
   selectReminderTrouble,
@@ -24,6 +24,7 @@ export const ReminderWarnings = memo(function ReminderWarnings(): ReactElement {
 function TroubleBanner(): ReactNode {
   const dispatch = useAppDispatch();
   const trouble = useAppSelector(selectReminderTrouble);
+  const mayAsk = useAppSelector((state) => state.reminderMemory.asking !== 'done');
   if (!trouble) return null;
   const ask = { label: t('reminders.ask.allow'), onPress: () => dispatch(askForReminders()) };
   if (trouble === 'unasked') {
@@ -34,7 +35,7 @@ function TroubleBanner(): ReactNode {
         message={t('reminders.ask.message')}
         allowLabel={ask.label}
         onAllow={ask.onPress}
-        onSkip={() => dispatch(permissionAsked())}
+        onSkip={() => dispatch(permissionPostponed())}
       />
     );
   }
@@ -46,7 +47,7 @@ function TroubleBanner(): ReactNode {
   };
   const retry = { label: t('common.tryAgain'), onPress: () => dispatch(reconcileReminders()) };
   // After "Not now" the system has yet to ask, and iOS shows no switch in its settings until it has.
-  const remedies = { off: [ask], failed: [retry], inexact: [] }[trouble];
+  const remedies = { off: mayAsk ? [ask] : [], failed: [retry], inexact: [] }[trouble];
   const isPageOnly = inPage && trouble === 'off';
   return (
     <Notice

@@ -17,9 +17,12 @@ import { selectReminderTrouble } from '../../store/reminders';
 import { clockTime, useNow } from '../../utils';
 import { whenInWords } from './words';
 
+/** A longer word would be split across the lines of a half-width tile. */
+const LONG_WORD = /\S{14}/;
+
 function namesAt(records: MedicineRecords, dose: Dose): string {
   const count = dosesOn(records, dose.day).filter((it) => it.dueAt === dose.dueAt && !it.answer).length;
-  return count > 1 ? t('medicines.home.several', { count }) : dose.name;
+  return count > 1 || LONG_WORD.test(dose.name) ? t('medicines.home.several', { count }) : dose.name;
 }
 
 function summaryOf(records: MedicineRecords, now: number): string[] {
@@ -27,13 +30,13 @@ function summaryOf(records: MedicineRecords, now: number): string[] {
   if (count === 0) return [t('medicines.home.none')];
   const next = nextDose(records, now);
   if (!next) return [t('medicines.home.listed', { count })];
-  const what = namesAt(records, next);
   const when = next.day === dayOf(now) ? clockTime(next.dueAt) : whenInWords(next.dueAt, now);
   const unmarked = dosesAround(records, now).filter(
     (dose) => !dose.answer && doseTimingOf(dose, now) === 'overdue',
   );
   return [
-    t(next.dueAt <= now ? 'medicines.home.due' : 'medicines.home.next', { what, when }),
+    t(next.dueAt <= now ? 'medicines.home.due' : 'medicines.home.next', { when }),
+    namesAt(records, next),
     ...(unmarked.length > 0 ? [t('medicines.home.unmarked', { count: unmarked.length })] : []),
   ];
 }

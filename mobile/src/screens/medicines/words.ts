@@ -8,8 +8,9 @@ export function weekdayWord(weekday: number): string {
   return t(`medicines.weekday.${weekday as 0 | 1 | 2 | 3 | 4 | 5 | 6}`);
 }
 
+/** Each time stays on one line, so that none is parted from its AM or PM. */
 export function timesInWords(times: readonly string[]): string {
-  return joinList(times.map(clockTime));
+  return joinList(times.map((time) => clockTime(time).replace(' ', '\u00a0')));
 }
 
 /** "Every day at 8:00 AM and 8:00 PM", "Only on Mondays, at 8:00 AM" */

@@ -4,7 +4,7 @@ export { helpContent } from './content';
 export * from './events';
 export { reconcileReminders, sendTestReminder, TEST_DELAY_MS } from './reconciler';
 export * from './selectors';
-export { permissionAsked, zoneNoticeDismissed } from './slices';
+export { permissionPostponed, zoneNoticeDismissed } from './slices';
 
 export function remindersNeedOpenPage(): boolean {
   return notifier.needsOpenPage;

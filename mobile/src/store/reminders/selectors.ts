@@ -12,7 +12,7 @@ export type ReminderTrouble = 'unasked' | 'off' | 'failed' | 'inexact';
 export function selectReminderTrouble(state: RootState): ReminderTrouble | null {
   const { permission, failed } = state.reminderStatus;
   if (!selectWantsReminders(state)) return null;
-  if (permission && !permission.allowed) return state.reminderMemory.hasAsked ? 'off' : 'unasked';
+  if (permission && !permission.allowed) return state.reminderMemory.asking === 'notYet' ? 'unasked' : 'off';
   if (failed) return 'failed';
   return permission && !permission.exact ? 'inexact' : null;
 }

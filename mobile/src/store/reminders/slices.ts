@@ -10,13 +10,13 @@ export interface Zone {
 interface ReminderMemory {
   handedOver: Reminder[];
   /** Android cannot tell "never asked" from "refused". */
-  hasAsked: boolean;
+  asking: 'notYet' | 'postponed' | 'done';
   zone: Zone | null;
   /** `sameOffset`: the zone's name changed and the app's clock did not, which Hermes is reported to do. */
   zoneNotice: 'moved' | 'sameOffset' | null;
 }
 
-const NO_MEMORY: ReminderMemory = { handedOver: [], hasAsked: false, zone: null, zoneNotice: null };
+const NO_MEMORY: ReminderMemory = { handedOver: [], asking: 'notYet', zone: null, zoneNotice: null };
 
 /** What this phone must remember about its reminders across restarts. */
 export const reminderMemorySlice = createSlice({
@@ -27,7 +27,8 @@ export const reminderMemorySlice = createSlice({
       ...state,
       handedOver: payload,
     }),
-    permissionAsked: (state) => ({ ...state, hasAsked: true }),
+    permissionAsked: (state) => void (state.asking = 'done'),
+    permissionPostponed: (state) => void (state.asking = 'postponed'),
     zoneSeen(state, { payload }: PayloadAction<{ zone: Zone; hasReminders: boolean }>) {
       const { zone, hasReminders } = payload;
       if (hasReminders && state.zone && state.zone.name !== zone.name)
@@ -58,6 +59,6 @@ export const reminderStatusSlice = createSlice({
   },
 });
 
-export const { remindersHandedOver, permissionAsked, zoneSeen, zoneNoticeDismissed } =
+export const { remindersHandedOver, permissionAsked, permissionPostponed, zoneSeen, zoneNoticeDismissed } =
   reminderMemorySlice.actions;
 export const { queueRead } = reminderStatusSlice.actions;

@@ -37,7 +37,9 @@ export function useMedicineForm(id: string, held: Medicine | undefined): Medicin
   const [reviewed, setReviewed] = useState(held && changes);
   const [hasTried, setTried] = useState(false);
   const draft = { ...saved, ...changes };
-  const step = trail.at(-1) ?? 'name';
+  const reached = trail.at(-1) ?? 'name';
+  // An edit arriving from another device can leave a part unanswered.
+  const step = reached === 'review' ? stepAfter(reached, draft, true) : reached;
 
   function goTo(steps: Step[]): void {
     setTrail(steps);
@@ -64,7 +66,7 @@ export function useMedicineForm(id: string, held: Medicine | undefined): Medicin
     setChanges(latest);
     if (problemIn(step, whole)) return setTried(true);
     if (step === 'name' && !(await isNameWanted(whole.name))) return;
-    const needsLabel = step === 'name' && !whole.label && whole.name !== (reviewed?.name ?? saved.name);
+    const needsLabel = step === 'name' && !whole.label;
     const following = needsLabel ? 'label' : stepAfter(step, whole, Boolean(reviewed));
     if (following === 'review') setReviewed(latest);
     const seenAt = trail.indexOf(following);
