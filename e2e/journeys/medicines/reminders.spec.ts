@@ -106,7 +106,7 @@ test('Medicines says when notifications are refused, and once when the time zone
 }) => {
   await giveMedicines(member, { Lisinopril: { times: ['08:00', '20:00'] } });
   const phone = await openPhone({ account: member, now: monday('10:30'), permissions: [] });
-  await phone.press(/^Medicines.*Check reminders/);
+  await phone.press(/^Medicines/);
   await expect(phone.heading('Turn on reminders?')).toBeVisible();
   await phone.audit('medicines-permission');
   await phone.press('Not now');

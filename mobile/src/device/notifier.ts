@@ -164,7 +164,7 @@ export const notifier: Notifier = {
 
   listen(handle) {
     const onEvent = async (event: Event): Promise<void> => {
-      await Promise.all(toEvents(event).map(handle)).catch(reportError);
+      await Promise.all(toEvents(event).map((it) => handle(it))).catch(reportError);
     };
     notifee.onBackgroundEvent(onEvent);
     notifee.onForegroundEvent((event) => void onEvent(event));

@@ -13,7 +13,7 @@ import { Tile } from '../../components';
 import { t } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectMedicineRecords } from '../../store/medicines';
-import { selectReminderTrouble } from '../../store/reminders';
+import { remindersNeedOpenPage, selectReminderTrouble } from '../../store/reminders';
 import { clockTime, useNow } from '../../utils';
 import { whenInWords } from './words';
 
@@ -45,7 +45,9 @@ export function HomeMedicinesTile(): ReactElement {
   const navigation = useNavigation();
   const records = useAppSelector(selectMedicineRecords);
   const trouble = useAppSelector(selectReminderTrouble);
-  const warnings = trouble && trouble !== 'inexact' ? [t('medicines.home.checkReminders')] : [];
+  // A page shows its reminders with or without the browser's permission.
+  const isSilent = remindersNeedOpenPage() ? trouble === 'failed' : trouble && trouble !== 'inexact';
+  const warnings = isSilent ? [t('medicines.home.checkReminders')] : [];
   return (
     <Tile
       icon="bell"

@@ -10,6 +10,7 @@ import { queueRead, remindersHandedOver, zoneSeen } from './slices';
 
 export const TEST_DELAY_MS = 10_000;
 const TEST_ID = 'test';
+const ABOUT_TO_RING_MS = 2_000;
 
 // The phone has one queue whichever store is open, so everything that changes it takes turns here.
 const turns = new PQueue({ concurrency: 1 });
@@ -104,8 +105,8 @@ function matchPlan(withTest: boolean): AppThunk<Promise<boolean>> {
       const content = reminderContent(reminder, itsDoses, audience);
       const isHeld = (notices: HeldNotice[]): boolean =>
         notices.some((held) => held.id === reminder.id && sameValue(held.content, content));
-      // One that has rung while this loop ran must not be put back.
-      if (isHeld(trusted) || (reminder.at <= Date.now() && isHeld(pending))) continue;
+      // One that is ringing as this loop runs must not be put back.
+      if (isHeld(trusted) || (reminder.at <= Date.now() + ABOUT_TO_RING_MS && isHeld(pending))) continue;
       await notifier
         .schedule(reminder.id, reminder.at, content)
         .catch((error: unknown) => failures.push(error));
