@@ -17,8 +17,8 @@ export function Icon({
   color?: Ink;
   size?: number;
 }): ReactElement {
-  const { colors, iconSize } = useTheme();
-  const side = size ?? iconSize;
+  const { colors, glyphSize } = useTheme();
+  const side = size ?? glyphSize;
   return (
     // The box holds the icon's place while its font loads.
     <View aria-hidden style={{ width: side, height: side }}>
@@ -51,10 +51,10 @@ export function IconBadge({ icon, tone = 'brand' }: { icon: IconName; tone?: Ton
   );
 }
 
-const useStyles = makeStyles(({ iconSize, radius }) => ({
+const useStyles = makeStyles(({ glyphSize, radius }) => ({
   square: {
-    width: 2 * iconSize,
-    height: 2 * iconSize,
+    width: 2 * glyphSize,
+    height: 2 * glyphSize,
     borderRadius: radius.input,
     alignItems: 'center',
     justifyContent: 'center',

@@ -31,9 +31,9 @@ const nameOf = ({ name, title, detail }: RowWords): string =>
   name ?? (detail ? `${title}, ${detail}` : title);
 
 function Words({ title, detail, icon, tone, onPress, children }: RowProps): ReactElement {
-  const { isLargeText, iconSize } = useTheme();
+  const { isLargeText, glyphSize } = useTheme();
   const styles = useStyles();
-  const beside = isLargeText ? 0 : (icon ? 4 : 1.5) * iconSize;
+  const beside = isLargeText ? 0 : (icon ? 4 : 1.5) * glyphSize;
   // At large text the chevron gives way, and color says that the row opens something.
   const color = tone === 'red' ? 'red' : onPress && isLargeText ? 'brand' : 'text';
   return (

@@ -32,6 +32,9 @@ const LONGEST_FITTED_TEXT = 80;
 
 const lineHeightOf = (size: number): number => Math.round(size * (size > 24 ? 1.22 : 1.35));
 
+/** Keeps "8:00" and "AM" on one line. */
+const withWholeTimes = (text: string): string => text.replace(/(\d) ([AP]M)\b/g, '$1\u00a0$2');
+
 export function inkColor(colors: Palette, ink: Ink): string {
   const isTone = (name: Ink): name is Tone => name in colors.tones;
   return isTone(ink) ? colors.tones[ink].ink : colors[ink];
@@ -41,7 +44,7 @@ export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'text', align, maxSize = Infinity, beside = 0, style, ...rest } = props;
   const { type, colors, contentWidth, inset } = useTheme();
   const styles = useStyles();
-  const words = props.children;
+  const words = typeof props.children === 'string' ? withWholeTimes(props.children) : props.children;
   const fullSize = type[variant === 'strong' ? 'body' : variant];
   const capped = Math.min(fullSize, maxSize);
   const isFitted = typeof words === 'string' && (variant !== 'body' || words.length <= LONGEST_FITTED_TEXT);
@@ -59,7 +62,9 @@ export function Text(props: TextProps): ReactElement {
         align && { textAlign: align },
         style,
       ]}
-    />
+    >
+      {words}
+    </NativeText>
   );
 }
 

@@ -13,7 +13,7 @@ export interface Theme {
   radius: { input: number; button: number; card: number; round: number };
   /** The least height of a control, and of the few that matter most. */
   target: { regular: number; large: number };
-  iconSize: number;
+  glyphSize: number;
   /** Between the screen's edge and its content. */
   gutter: number;
   /** Between the side of a card or control and its content. */
@@ -56,7 +56,7 @@ export function buildTheme({ isDark, systemScale, boost, width }: Display): Them
     },
     radius: { input: 14, button: 20, card: 22, round: 999 },
     target: { regular: boosted(56), large: boosted(72) },
-    iconSize: Math.min(Math.round(type.body * 1.2), 36),
+    glyphSize: Math.min(Math.round(type.body * 1.2), 36),
     gutter,
     inset: isCramped ? 10 : 16,
     contentWidth: frameWidth - 2 * gutter,

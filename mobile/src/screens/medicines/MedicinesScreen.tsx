@@ -5,6 +5,7 @@ import { Button, Heading, NothingYet, Notice, Row, RowGroup, Screen } from '../.
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
+import { useLabelsReadAhead } from '../../store/labels';
 import { selectMedicineRecords, selectMedicines } from '../../store/medicines';
 import { useNow } from '../../utils';
 import { AdviceDisclaimer } from '../labels/AdviceDisclaimer';
@@ -15,6 +16,7 @@ import { TodaysDoses } from './TodaysDoses';
 import { routineInWords } from './words';
 
 export function MedicinesScreen({ route }: ScreenProps<'Medicines'>): ReactElement {
+  useLabelsReadAhead();
   const records = useAppSelector(selectMedicineRecords);
   const now = useNow();
   const doses = dosesAround(records, now);
