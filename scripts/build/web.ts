@@ -17,6 +17,14 @@ export const APP: WebBuild = {
 };
 export const WEBSITE: WebBuild = { name: 'the website', folder: 'website', command: ['vite', 'build'] };
 
+/** Settings meant for a phone build are kept out: the web build always calls its own origin. */
+const BUILD_ENV = {
+  NODE_ENV: 'production',
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_API_URL: undefined,
+  EXPO_PUBLIC_SENTRY_DSN: undefined,
+};
+
 const NOT_INPUTS = /^(\..*|node_modules|dist|test|android|ios|.*\.tsbuildinfo)$/;
 
 export const outputOf = (build: WebBuild): string => path.join(ROOT, build.folder, 'dist');
@@ -26,7 +34,7 @@ async function buildIfStale(build: WebBuild): Promise<void> {
   const inputs = await digestOf([build.folder, 'domain/src']);
   if (existsSync(stamp) && (await readFile(stamp, 'utf8')) === inputs) return;
   console.log(`Building ${build.name}`);
-  await mustRun({ ...build, env: { NODE_ENV: 'production' } });
+  await mustRun({ ...build, env: BUILD_ENV });
   await writeFile(stamp, inputs);
 }
 

@@ -9,7 +9,7 @@ export interface Invocation {
   command: [string, ...string[]];
   /** Relative to the checkout. */
   folder?: string;
-  env?: Record<string, string>;
+  env?: NodeJS.ProcessEnv;
 }
 
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
