@@ -41,6 +41,8 @@ const [name, ...args] = process.argv.slice(2);
 try {
   const { run } = await import(`./commands/${name}.ts`);
   await run(args);
+  // Agenda leaves a five-minute timer behind each job that it ran.
+  process.exit();
 } catch (error) {
   if (error instanceof Problem) stop(error.message);
   throw error;

@@ -88,8 +88,9 @@ test('the packed archive serves over TLS, stops cleanly, and backs up and restor
   const jpeg = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();
-  const photo = new Blob([jpeg], { type: 'image/jpeg' });
-  expect((await api.postForm('/media?key=bathroom-photo', { photo }, { headers })).status).toBe(200);
+  const form = new FormData();
+  form.append('photo', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg');
+  expect((await api.post('/media?key=bathroom-photo', form, { headers })).status).toBe(200);
   await site.run('backup', 'backup.gz');
 
   expect(await signInDuringShutdown(server, site.agent)).toMatchObject({ planActive: true });

@@ -109,6 +109,7 @@ test('invites wait offline, are canceled and are renewed, and a helper leaves', 
   await expect.poll(async () => (await peopleOf(member)).map(({ name }) => name)).toEqual(['Marco']);
 
   const marco = await openPhone({ account: marcoAccount });
+  await marco.tap(/^Switch circle/);
   await marco.tap(/Ruth/);
   await marco.tap("People in Ruth's circle");
   await expect(marco.heading('Marco (you)')).toBeVisible();

@@ -16,7 +16,7 @@ test('a day on the list: marking, Undo, an early dose, offline, and correcting y
     Warfarin: { times: ['22:00'], doseText: '5 mg' },
   });
   const phone = await openPhone({ account: member, now: monday('19:10'), permissions });
-  await expect(phone.button(/^Medicines, Due 7:00 PM 2 medicines 1 not marked/)).toBeVisible();
+  await expect(phone.button(/^Medicines, Due 7:00\sPM 2 medicines 1 not marked/)).toBeVisible();
   await phone.audit('home-with-doses');
   await phone.press(/^Medicines/);
   await expect(phone.text('Today: 0 of 4 taken')).toBeVisible();
@@ -30,14 +30,14 @@ test('a day on the list: marking, Undo, an early dose, offline, and correcting y
   await first.scrollIntoViewIfNeeded();
   const place = await second.boundingBox();
   await first.dblclick();
-  await expect(phone.text(/^Taken at 7:1\d PM$/)).toHaveCount(1);
+  await expect(phone.text(/^Taken at 7:1\d\sPM$/)).toHaveCount(1);
   expect(await second.boundingBox()).toEqual(place);
   await phone.press('Not taking this one: Hydrochlorothiazide, 7:00 PM');
   await phone.audit('medicines-full');
   await phone.press('Undo: Hydrochlorothiazide, 7:00 PM');
   await expect(second).toBeVisible();
 
-  await phone.press(/^Warfarin, 10:00 PM/);
+  await phone.press(/^Warfarin, 10:00\sPM/);
   await phone.press('Taken: Warfarin, 10:00 PM');
   await expect(phone.role('dialog')).toContainText('Warfarin is not due until today at 10:00 PM.');
   await phone.press('Cancel');
@@ -53,7 +53,7 @@ test('a day on the list: marking, Undo, an early dose, offline, and correcting y
   await expect(phone.heading('Yesterday · 2 of 4 taken')).toBeVisible();
   await phone.audit('dose-history');
   await expect.poll(() => logOf(member)).toMatchObject({ [`${MONDAY}.Hydrochlorothiazide.0`]: 'skipped' });
-  await phone.press(/^Hydrochlorothiazide, 11:00 AM.*Not marked/);
+  await phone.press(/^Hydrochlorothiazide, 11:00\sAM.*Not marked/);
   await expect(phone.text('Did you take this yesterday at 11:00 AM?')).toBeVisible();
   await phone.press('Taken: Hydrochlorothiazide, 11:00 AM');
   await phone.press('Back');
@@ -129,7 +129,7 @@ test('adding a weekly medicine, changing it after its dose, and deleting it', as
   await phone.press('Delete this medicine');
   await phone.press('Delete');
   await expect(phone.heading('No medicines yet')).toBeVisible();
-  await expect(phone.text(/^Taken at 7:0\d AM$/)).toBeVisible();
+  await expect(phone.text(/^Taken at 7:0\d\sAM$/)).toBeVisible();
   await phone.goOnline();
   await expect.poll(async () => Object.values(await logOf(member))).toEqual(['taken']);
   expect(await member.records(medicineKind)).toMatchObject([

@@ -26,7 +26,7 @@ test('Acceptance check 8: a medicine added for 08:00 reminds at 08:00, and Taken
   await expect(reminder).toContainText('Zzyzxamine: 0,5 mg');
   await phone.audit('reminder-in-page');
   await phone.tap(reminder.getByRole('button', { name: 'Taken' }));
-  await expect(phone.text(/^Taken at 8:0\d AM$/)).toBeVisible();
+  await expect(phone.text(/^Taken at 8:0\d\sAM$/)).toBeVisible();
   const [{ id }] = await member.records(medicineKind);
   await expect.poll(() => logOf(member)).toEqual({ [`${MONDAY}.${id}.0`]: 'taken' });
 
@@ -49,7 +49,7 @@ test('several doses share a reminder, the follow-up names what is left, and both
     Metformin: { times: ['08:00', '23:30'] },
   });
   const phone = await openPhone({ account: member, now: monday('07:40'), permissions });
-  await phone.press(/^Medicines, Next: 8:00 AM 3 medicines/);
+  await phone.press(/^Medicines, Next: 8:00\sAM 3 medicines/);
   await expect(phone.text('Next reminder: today at 8:00 AM')).toBeVisible();
 
   await phone.advanceTo(monday('08:00'));

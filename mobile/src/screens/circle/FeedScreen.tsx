@@ -15,8 +15,12 @@ import { useAttempt } from './useAttempt';
 import { useOpenedCircle } from './useOpenedCircle';
 
 export function FeedScreen(): ReactElement {
-  const circle = useOpenedCircle();
-  return circle && !circle.paused ? <Feed circle={circle} /> : <CircleScreen title={t('feed.title')} />;
+  const { circleId, circle } = useOpenedCircle();
+  return circle && !circle.paused ? (
+    <Feed circle={circle} />
+  ) : (
+    <CircleScreen circleId={circleId} title={t('feed.title')} />
+  );
 }
 
 function Feed({ circle }: { circle: CircleView }): ReactElement {

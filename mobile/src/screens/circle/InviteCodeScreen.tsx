@@ -57,8 +57,9 @@ function InviteCode({ owner, name, invite }: InviteCodeProps): ReactElement {
         </Stack>
         <Stack gap="xs">
           <Text color="quiet">{t('invite.link')}</Text>
+          {/* The code gets a line of its own, so that it is never split. */}
           <Text selectable testID="invite-link">
-            {link}
+            {link.replace('/join/', '/join/\n')}
           </Text>
         </Stack>
         <Text color="quiet">{t('invite.until', { day })}</Text>

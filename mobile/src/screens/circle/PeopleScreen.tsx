@@ -16,9 +16,9 @@ import { useOpenedCircle } from './useOpenedCircle';
 
 export function PeopleScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const circle = useOpenedCircle();
+  const { circleId, circle } = useOpenedCircle();
   useFocusEffect(useCallback(() => void dispatch(refreshCircles()), [dispatch]));
-  if (!circle) return <CircleScreen title={t('people.title')} />;
+  if (!circle) return <CircleScreen circleId={circleId} title={t('people.title')} />;
   return circle.isMine ? <OwnPeople circle={circle} /> : <TheirPeople circle={circle} />;
 }
 
