@@ -20,3 +20,5 @@ try {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 }
+// Agenda leaves a five-minute timer behind each job that it ran.
+process.exit();
