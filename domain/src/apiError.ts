@@ -16,5 +16,7 @@ export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
 /** The first message for each input, by its dotted path. Forms and the server show the same words. */
 export function fieldMessages(error: z.ZodError): Record<string, string> {
-  return Object.fromEntries(error.issues.map((issue) => [issue.path.join('.'), issue.message]).reverse());
+  return Object.fromEntries(
+    error.issues.map((issue) => [issue.path.join('.'), issue.message] as const).reverse(),
+  );
 }

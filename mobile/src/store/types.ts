@@ -36,3 +36,5 @@ export interface StoreFeature {
   /** The account's copy is being erased: remove whatever it keeps outside the store. */
   erase?: Step;
 }
+
+export type { Problem } from '../api/problem';

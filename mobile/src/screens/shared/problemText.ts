@@ -1,4 +1,4 @@
-import type { Problem } from '../../api/problem';
+import type { Problem } from '../../store/types';
 import { t } from '../../i18n';
 
 /** The server's own plain message when there is one. */
