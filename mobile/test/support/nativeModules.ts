@@ -4,7 +4,8 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
-  // The library's mock lacks this, and react-native-sortables calls it.
+  // The library's mock lacks these, and react-native-sortables calls them.
+  isSharedValue: (value) => typeof value === 'object' && value !== null && 'value' in value,
   isWorkletFunction: (value) => typeof value === 'function' && '__workletHash' in value,
 }));
 jest.mock(
