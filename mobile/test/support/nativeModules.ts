@@ -2,12 +2,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  // The library's mock lacks these, and react-native-sortables calls them.
-  isSharedValue: (value) => typeof value === 'object' && value !== null && 'value' in value,
-  isWorkletFunction: (value) => typeof value === 'function' && '__workletHash' in value,
-}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
