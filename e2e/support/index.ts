@@ -19,11 +19,13 @@ export interface PhoneOptions extends DeviceOptions {
   path?: string;
 }
 
+export type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
+
 interface Fixtures {
   accounts: Accounts;
   /** A new account with a plan and no records. */
   member: Account;
-  openPhone(options?: PhoneOptions): Promise<Phone>;
+  openPhone: OpenPhone;
 }
 
 interface WorkerFixtures {

@@ -1,16 +1,45 @@
 import type { Page } from '@playwright/test';
 
-/** Everything that the web build has stored, by key. */
-export function readDisk(page: Page): Promise<Record<string, string>> {
-  return page.evaluate(async () => {
-    const done = (request) =>
-      new Promise<never>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database: IDBDatabase = await done(indexedDB.open('home-safety'));
-    const values = database.transaction('values').objectStore('values');
-    const [keys, texts]: string[][] = await Promise.all([done(values.getAllKeys()), done(values.getAll())]);
-    database.close();
-    return Object.fromEntries(keys.map((key, index) => [key, texts[index]]));
-  });
+/** Text by key. A photo's bytes are in base64. */
+export type Disk = Record<string, string>;
+
+const DATABASES = { values: 'home-safety', photos: 'home-safety-photos' };
+type Table = keyof typeof DATABASES;
+
+/** Everything that the web build has stored in a table. */
+export function readDisk(page: Page, table: Table = 'values'): Promise<Disk> {
+  return page.evaluate(
+    async ([name, table]) => {
+      const done = (request) =>
+        new Promise<never>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database: IDBDatabase = await done(indexedDB.open(name));
+      const store = database.transaction(table).objectStore(table);
+      const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+      database.close();
+      const textOf = (value) =>
+        table === 'photos' ? btoa(String.fromCharCode(...new Uint8Array(value))) : value;
+      return Object.fromEntries(keys.map((key, index) => [key, textOf(values[index])]));
+    },
+    [DATABASES[table], table],
+  );
+}
+
+/** Stores these values, from a page of the server's on which the app is not running. */
+export async function writeDisk(page: Page, disk: Disk, table: Table = 'values'): Promise<void> {
+  await page.evaluate(
+    async ([name, table, disk]) => {
+      const request = indexedDB.open(name);
+      request.onupgradeneeded = () => request.result.createObjectStore(table);
+      await new Promise((resolve) => (request.onsuccess = resolve));
+      const store = request.result.transaction(table, 'readwrite').objectStore(table);
+      const valueOf = (text) =>
+        table === 'photos' ? Uint8Array.from(atob(text), (byte) => byte.charCodeAt(0)).buffer : text;
+      for (const [key, text] of Object.entries(disk)) store.put(valueOf(text), key);
+      await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+      request.result.close();
+    },
+    [DATABASES[table], table, disk] as const,
+  );
 }
 
 export type DiskFault = 'unreadable' | 'slow' | 'full' | '';
