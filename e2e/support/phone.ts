@@ -92,6 +92,12 @@ export class Phone {
     await this.role('heading').first().waitFor();
   }
 
+  /** Ends the app, and leaves its storage within the page's reach. */
+  async quit(): Promise<void> {
+    await this.page.route('/app/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+    await this.page.goto('/app/blank');
+  }
+
   async goOffline(): Promise<void> {
     await this.context.route(needsSignal, noSignal);
     await this.page.evaluate(() => window.handset.setOnline(false));
@@ -116,6 +122,16 @@ export class Phone {
   async advanceTo(time: Date | string | number): Promise<void> {
     const now = await this.page.evaluate(() => Date.now());
     await this.context.clock.fastForward(new Date(time).getTime() - now);
+  }
+
+  /** Presses Print, and opens what the printer was handed. */
+  async print(): Promise<Page> {
+    const before = this.handed.printed.length;
+    await this.tap(/^Print/);
+    await expect.poll(() => this.handed.printed).toHaveLength(before + 1);
+    const paper = await this.context.newPage();
+    await paper.setContent(this.handed.printed[before]!);
+    return paper;
   }
 
   /** Ends the piece being read aloud, as the voice would. */

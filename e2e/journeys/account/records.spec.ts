@@ -1,6 +1,7 @@
 import { answerKind, checkKind, fixKind } from '@home-safety/domain';
 import { expect, type Phone, test } from '../../support';
-import { fitFaultyDisk, readDisk } from './disk';
+import { checkEdits, THREE_HAZARDS } from '../safety/steps';
+import { fitFaultyDisk, readDisk, writeDisk } from './disk';
 
 const SENT = 'Everything is saved and sent.';
 
@@ -152,4 +153,36 @@ test('A failed or slow read, a full phone and a second tab never cost a record',
   await expect(secondTab.getByText('open in another tab')).toBeVisible();
   await phone.page.close();
   await expect(secondTab.getByRole('button', { name: 'Action plan, 1 open fix' })).toBeVisible();
+});
+
+test('Damaged values are set aside, the member is told, and the records come back', async ({
+  openPhone,
+  member,
+}) => {
+  await member.save(checkEdits('bathroom', THREE_HAZARDS));
+  const phone = await openPhone({ account: member });
+  await phone.button('Action plan, 3 open fixes').waitFor();
+  await phone.goOffline();
+  await addOwnFix(phone, 'Oil the gate');
+
+  await phone.quit();
+  const cutShort = Object.entries(await readDisk(phone.page))
+    .filter(([key]) => /\/(shelf\/fixes\/|state\/|progress$)/.test(key))
+    .map(([key, text]) => [key, text.slice(0, -9)]);
+  await writeDisk(phone.page, Object.fromEntries(cutShort));
+  await phone.page.goto('/app/');
+  await expect(phone.role('dialog', 'Some saved information was damaged')).toBeVisible();
+  await phone.audit('damaged');
+  await phone.tap('OK');
+  await expect(phone.button('Action plan, 1 open fix')).toBeVisible();
+  expect(await readDisk(phone.page)).toMatchObject(
+    Object.fromEntries(cutShort.map(([key, text]) => [`${key}#damaged`, text])),
+  );
+
+  await phone.goOnline();
+  await expect(phone.button('Action plan, 4 open fixes')).toBeVisible();
+  await expect.poll(() => member.records(fixKind)).toHaveLength(4);
+  await phone.restart();
+  await expect(phone.text(SENT)).toBeVisible();
+  await expect(phone.role('dialog')).toBeHidden();
 });

@@ -152,11 +152,8 @@ test('"Show my list" has every medicine and pharmacy, and markup stays text when
   await phone.press('Show my list');
   await expect(phone.heading(name)).toBeVisible();
   await phone.audit('my-list');
-  await phone.press(/^Print/);
-  await expect.poll(() => phone.handed.printed).toHaveLength(1);
 
-  const paper = await phone.context.newPage();
-  await paper.setContent(phone.handed.printed[0]);
+  const paper = await phone.print();
   await expect(paper.locator('img, b, script')).toHaveCount(0);
   for (const words of [name, doseText, 'Every day at 8:00 AM and 8:00 PM', 'RX 4400', '(212) 555-0142'])
     await expect(paper.locator('body')).toContainText(words);

@@ -1,6 +1,7 @@
 import { DAY_MS, fixOrderKind, HOUR_MS } from '@home-safety/domain';
 import { safetySample } from '@home-safety/domain/src/samples/safety';
 import { expect, test } from '../../support';
+import { dragLastToTop, fingerOn } from './dragging';
 import { BAR, checkEdits, expectPlan, MAT, openFixes, OUTLETS, THREE_HAZARDS } from './steps';
 
 const named = (action, title) => `${action}: ${title}, Bathroom`;
@@ -14,22 +15,7 @@ test('Acceptance check 4: fix 3 is dragged to the top, and stays there after a r
   await phone.tap('Action plan, 3 open fixes');
   await expectPlan(phone, [BAR, MAT, OUTLETS]);
 
-  const { mouse } = phone.page;
-  const handle = phone.page.getByTestId('drag-handle').nth(2);
-  const cards = openFixes(phone);
-  const topOf = async (index) => (await cards.nth(index).boundingBox()).y;
-  // The list takes drags once it has measured its cards and placed them itself.
-  await expect(cards.first().locator('../..')).toHaveCSS('position', 'absolute');
-  await handle.hover();
-  const { x } = await handle.boundingBox();
-  await mouse.down();
-  // Held at the top edge, the card scrolls the screen until it is first.
-  await expect(async () => {
-    await mouse.move(x + 28, 110, { steps: 8 });
-    await mouse.move(x + 28, 90, { steps: 2 });
-    expect(await topOf(0)).toBeGreaterThan((await topOf(2)) + 200);
-  }).toPass({ timeout: 30_000, intervals: [100] });
-  await mouse.up();
+  await dragLastToTop(phone, phone.page.mouse);
   await expectPlan(phone, [OUTLETS, BAR, MAT]);
 
   await phone.restart();
@@ -54,6 +40,25 @@ test('Acceptance check 4: fix 3 is dragged to the top, and stays there after a r
     await expectPlan(phone, [OUTLETS, MAT, BAR]);
     await phone.tap('Undo the suggested order');
     await expectPlan(phone, [MAT, BAR, OUTLETS]);
+  });
+
+  await test.step('a finger drags by the handle, and scrolls anywhere else', async () => {
+    await phone.restart();
+    await phone.tap(/^Action plan/);
+    const finger = await fingerOn(phone);
+    const title = openFixes(phone).getByText(MAT);
+    await title.hover();
+    const { x, y } = await title.boundingBox();
+    await finger.move(x + 20, y + 10);
+    await finger.down();
+    await finger.move(x + 20, y - 200, { steps: 10 });
+    await finger.up();
+    await expect.poll(async () => (await title.boundingBox()).y).toBeLessThan(y - 100);
+    await expectPlan(phone, [MAT, BAR, OUTLETS]);
+
+    await dragLastToTop(phone, finger);
+    await expectPlan(phone, [OUTLETS, MAT, BAR]);
+    await expect(phone.button(named('Up', OUTLETS))).toBeDisabled();
   });
 });
 
@@ -109,8 +114,9 @@ test("Acceptance check 5: Mark done lowers today's count on the history chart by
 
 test("A fix of one's own joins a long plan, and markup in it stays text on paper", async ({
   openPhone,
-  member,
+  accounts,
 }) => {
+  const member = await accounts.member('Ruth <b>Lee</b>');
   const title = '<img src=x onerror=alert(1)> Oil the gate & "latch"';
   const phone = await openPhone({ account: member });
   await phone.tap(/^Action plan/);
@@ -143,14 +149,24 @@ test("A fix of one's own joins a long plan, and markup in it stays text on paper
 
   await phone.tap('Print or share the plan');
   await phone.audit('print');
-  await phone.tap(/^Print/);
-  await expect.poll(() => phone.handed.printed).toHaveLength(1);
-  const paper = await phone.page.evaluate((html) => {
-    const { body } = new DOMParser().parseFromString(html, 'text/html');
-    return { text: body.textContent, images: body.querySelectorAll('img').length };
-  }, phone.handed.printed[0]);
-  expect(paper).toEqual({ text: expect.stringContaining(`1. ${title}`), images: 0 });
-  expect(paper.text).toMatch(/Where: Entry[^]*12\. /);
+  const paper = await phone.print();
+  await expect(paper.locator('img, b')).toHaveCount(0);
+  await expect(paper.locator('body')).toContainText(`For ${member.name}`);
+  await expect(paper.locator('body')).toContainText(`1. ${title}`);
+  await expect(paper.locator('body')).toContainText(/Where: Entry[^]*12\. /);
+
+  await test.step('room by room, each fix stands once under its room, with its number', async () => {
+    const roomOfEach = [...(await paper.innerText('body')).matchAll(/^Where: (.+)$/gm)].map(
+      ([, room]) => room,
+    );
+    const expected = [...new Set(roomOfEach)].flatMap((room) => [
+      room,
+      ...roomOfEach.flatMap((other, index) => (other === room ? new RegExp(`^\\W*${index + 1}\\. `) : [])),
+    ]);
+    expect(roomOfEach).toHaveLength(12);
+    await phone.tap(phone.role('radio', 'Room by room'));
+    await expect((await phone.print()).locator('h2, h3')).toHaveText(expected);
+  });
 
   await phone.tap('Back');
   await phone.tap('Safety history');
