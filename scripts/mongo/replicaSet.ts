@@ -2,7 +2,7 @@ import { MongoServerError } from 'mongodb';
 import { until } from '../lib/until';
 import { ask, hostOf, SET_NAME } from './mongod';
 
-export const DEFAULT_DATABASE = 'home-safety';
+const DEFAULT_DATABASE = 'home-safety';
 
 export function uriOf(ports: number[], database = DEFAULT_DATABASE): string {
   return `mongodb://${ports.map(hostOf).join(',')}/${database}?replicaSet=${SET_NAME}`;

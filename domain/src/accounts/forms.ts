@@ -27,7 +27,7 @@ export const newPasswordSchema = z
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .refine((typed) => utf8Bytes(typed) <= MAX_PASSWORD_BYTES, 'That password is too long. Use a shorter one.');
 
-export const displayNameSchema = z
+const displayNameSchema = z
   .string()
   .overwrite((typed) => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim())
   .min(1, 'Type your name.')
@@ -55,7 +55,7 @@ export const passwordResetSchema = z.strictObject({
 });
 
 /** Forgives case, spaces and dashes of any kind. */
-export const planCodeSchema = z
+const planCodeSchema = z
   .string()
   .overwrite((typed) => typed.replace(/[\s\u200b\u2010-\u2015-]/g, '').toUpperCase())
   .length(PLAN_CODE_LENGTH, `A plan code has ${PLAN_CODE_LENGTH} letters and numbers.`);

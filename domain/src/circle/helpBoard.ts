@@ -1,6 +1,6 @@
 import { type HelpRequest, type HelpSubject, isLiveRequest } from './helpRequest';
 
-export const BOARD_SECTIONS = ['toConfirm', 'mine', 'open', 'beingHelped', 'done', 'withdrawn'] as const;
+const BOARD_SECTIONS = ['toConfirm', 'mine', 'open', 'beingHelped', 'done', 'withdrawn'] as const;
 export type BoardSection = (typeof BOARD_SECTIONS)[number];
 
 export interface BoardViewer {
@@ -9,7 +9,7 @@ export interface BoardViewer {
 }
 
 /** What waits on the viewer comes first: finished work for the member, their own promises for a helper. */
-export function boardSectionOf(request: HelpRequest, viewer: BoardViewer): BoardSection {
+function boardSectionOf(request: HelpRequest, viewer: BoardViewer): BoardSection {
   if (request.status !== 'claimed') return request.status;
   if (viewer.isOwner && request.claim?.finished) return 'toConfirm';
   return request.claim?.userId === viewer.userId ? 'mine' : 'beingHelped';
@@ -19,7 +19,7 @@ const NO_DAY = '9999-12-31';
 const dueDay = (request: HelpRequest): string => request.claim?.day ?? request.neededBy ?? NO_DAY;
 
 /** Fire and shock hazards, then the soonest day, then the longest wait. Closed ones go newest first. */
-export function byBoardOrder(a: HelpRequest, b: HelpRequest): number {
+function byBoardOrder(a: HelpRequest, b: HelpRequest): number {
   if (a.closedAt !== null && b.closedAt !== null) return b.closedAt - a.closedAt;
   return (
     Number(b.subject?.urgent ?? false) - Number(a.subject?.urgent ?? false) ||

@@ -59,7 +59,6 @@ export type NewInvite = z.infer<typeof newInviteSchema>;
 
 /** `POST /circle/join` and `POST /circle/invite/preview`. The code is in the body to keep it out of logs. */
 export const joinFormSchema = z.strictObject({ code: inviteCodeSchema });
-export type JoinForm = z.infer<typeof joinFormSchema>;
 
 export const invitePreviewSchema = z.object({
   ownerName: z.string(),

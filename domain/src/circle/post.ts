@@ -5,9 +5,9 @@ import { postContentSchema, type PostType } from './postContent';
 import { phoneMadeIdSchema, remarkSchema, requiredText, typedText } from './shared';
 
 export const FEED_PAGE_SIZE = 20;
-export const MAX_POST_TEXT = 280;
+const MAX_POST_TEXT = 280;
 export const MAX_POST_REPLIES = 50;
-export const LOCATION_FRESH_MS = 15 * MINUTE_MS;
+const LOCATION_FRESH_MS = 15 * MINUTE_MS;
 
 /** `POST /posts` */
 export const newPostSchema = z.strictObject({

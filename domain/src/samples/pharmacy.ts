@@ -2,7 +2,7 @@ import { pharmaciesKind } from '../pharmacy';
 import { editOf } from '../records';
 import type { SampleHistory } from './history';
 
-export const SAMPLE_PHARMACY_IDS = ['sample-main-street', 'sample-mail-order'] as const;
+const SAMPLE_PHARMACY_IDS = ['sample-main-street', 'sample-mail-order'] as const;
 
 // 555-0100 to 555-0199 are reserved for fiction.
 export const pharmacySample: SampleHistory = ({ now }) => [

@@ -31,7 +31,6 @@ const bloodPressureSchema = z
     error: 'Lower number must be smaller',
     when: (soFar) => soFar.issues.length === 0,
   });
-export type BloodPressure = z.infer<typeof bloodPressureSchema>;
 
 /** What a day can hold. The form, the server and the wearable sync all check values with this. */
 export const readingsSchema = z.strictObject({

@@ -5,7 +5,7 @@ import { checkInOn, hasReadings, type WellnessEntry } from './entry';
 import { trendOf } from './trends';
 
 /** The most that each part can give. When parts tie, the first is praised. */
-export const SCORE_PART_MAXIMUMS = { fix: 15, steps: 25, doses: 20, sleep: 25, checkIn: 15 } as const;
+const SCORE_PART_MAXIMUMS = { fix: 15, steps: 25, doses: 20, sleep: 25, checkIn: 15 } as const;
 export type ScorePart = keyof typeof SCORE_PART_MAXIMUMS;
 
 /** A fix counts on the day that it is done and on the six after. */

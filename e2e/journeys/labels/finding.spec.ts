@@ -2,15 +2,14 @@ import { labelsKind } from '@home-safety/domain';
 import { SERVER_ERROR, TOO_MANY } from '../../stand-ins/openFda/answer';
 import { expect, test } from '../../support';
 import { medicineEdits } from './labelData';
-import { finishAdding, identitiesOf, LABEL_SERVICE, openMedicine, readable } from './support';
+import { finishAdding, identitiesOf, LABEL_SERVICE, openAdding, openMedicine, readable } from './support';
 
 test('a label is attached only once it is confirmed, though a combination comes first', async ({
   openPhone,
   member,
 }) => {
   const phone = await openPhone({ account: member });
-  await phone.press(/^Medicines/);
-  await phone.press('Add a medicine');
+  await openAdding(phone);
   await phone.field('Medicine name').fill('sample relief 500 mg');
   await expect(phone.button('Sample Relief')).toBeVisible();
   await phone.audit('label-suggestions');
@@ -79,8 +78,7 @@ test('each failure has its own message, a late reply is dropped, and the medicin
   member,
 }) => {
   const phone = await openPhone({ account: member });
-  await phone.press(/^Medicines/);
-  await phone.press('Add a medicine');
+  await openAdding(phone);
   const name = phone.field('Medicine name');
 
   // This reply is held back, and the request's own time limit is left to run out.

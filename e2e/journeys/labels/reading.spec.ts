@@ -1,20 +1,15 @@
 import { editOf, labelsKind, labelTopics, medicineKind } from '@home-safety/domain';
 import { SAMPLE_HEARTWELL } from '@home-safety/domain/src/samples/labelRecords';
 import { expect, type Phone, test } from '../../support';
+import { readDisk } from '../account/disk';
 import { labeledMedicineEdits, notesOf, twelveLargestLabels } from './labelData';
 import { openMedicine, serveLabels } from './support';
 
 const isSpeaking = (phone: Phone) => phone.page.evaluate(() => speechSynthesis.speaking);
 
-/** The size in bytes of each value that the app has stored, by key. */
-function storedSizes(phone: Phone) {
-  return phone.page.evaluate(async () => {
-    const done = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const store = (await done(indexedDB.open('home-safety'))).transaction('values').objectStore('values');
-    const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
-    return keys.map((key, index) => ({ key: key as string, bytes: new Blob([values[index]]).size }));
-  });
+async function storedSizes(phone: Phone) {
+  const disk = await readDisk(phone.page);
+  return Object.entries(disk).map(([key, text]) => ({ key, bytes: Buffer.byteLength(text) }));
 }
 
 test('label notes are read and heard offline, refreshed, and detached by a rename', async ({

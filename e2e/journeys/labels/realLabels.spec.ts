@@ -1,6 +1,6 @@
 import { expect, test } from '../../support';
 import { REAL_RECORDS } from './labelData';
-import { finishAdding, serveLabels } from './support';
+import { finishAdding, openAdding, serveLabels } from './support';
 
 test.skip(REAL_RECORDS.length === 0, 'Needs LABELS_FILE, with Advil and warfarin among its records.');
 
@@ -10,8 +10,7 @@ test('plain Advil is kept apart from its combinations, and warfarin shows its bo
 }) => {
   const phone = await openPhone({ account: member });
   await serveLabels(phone, REAL_RECORDS);
-  await phone.press(/^Medicines/);
-  await phone.press('Add a medicine');
+  await openAdding(phone);
   await phone.field('Medicine name').fill('advil');
   await phone.press('Show others');
   await expect(phone.button(/Advil/).first()).toHaveAccessibleName('Advil');

@@ -14,6 +14,11 @@ export async function serveLabels(phone: Phone, records: readonly LabelRecord[])
   );
 }
 
+export async function openAdding(phone: Phone) {
+  await phone.press(/^Medicines/);
+  await phone.press('Add a medicine');
+}
+
 export async function openMedicine(phone: Phone, name: string) {
   await phone.press(/^Medicines/);
   await phone.press(new RegExp(`^${name}, `));

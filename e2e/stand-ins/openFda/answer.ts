@@ -11,12 +11,12 @@ const MAX_LIMIT = 1000;
 const MAX_SKIP = 25_000;
 const META = { disclaimer: 'This is a stand-in for openFDA.', last_updated: '2026-01-01' };
 
-export function refusal(status: number, code: string, message: string): Answer {
+function refusal(status: number, code: string, message: string): Answer {
   return { status, json: { error: { code, message } } };
 }
 
 const badRequest = (message: string): Answer => refusal(400, 'BAD_REQUEST', message);
-export const NO_MATCH = refusal(404, 'NOT_FOUND', 'No matches found!');
+const NO_MATCH = refusal(404, 'NOT_FOUND', 'No matches found!');
 export const SERVER_ERROR = refusal(500, 'SERVER_ERROR', 'Check your request and try again');
 /** The real body is unconfirmed, so the app reads only the status. */
 export const TOO_MANY = refusal(429, 'OVER_RATE_LIMIT', 'You have exceeded your rate limit.');

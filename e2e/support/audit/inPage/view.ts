@@ -61,7 +61,7 @@ export function fontSizeOf(element: Element): number {
   return parseFloat(getComputedStyle(element).fontSize) * (matrix ? Math.hypot(matrix.a, matrix.b) : 1);
 }
 
-export function boxesOf(node: Text, start = 0, end = node.length): DOMRect[] {
+function boxesOf(node: Text, start = 0, end = node.length): DOMRect[] {
   const range = new Range();
   range.setStart(node, start);
   range.setEnd(node, end);
