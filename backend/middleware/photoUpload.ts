@@ -7,7 +7,8 @@ import multer, { MulterError } from 'multer';
 import { notAPhoto, photoTooLarge } from '../services/photoCleaning';
 import { run } from './run';
 
-const limits = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 200 };
+// No text fields: multer takes minutes over one named `a[4294967294]`, and nothing else runs meanwhile.
+const limits = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 };
 
 /** The upload waits in a private temporary folder, not in memory, and is removed whatever happens. */
 export async function withUploadedPhoto(

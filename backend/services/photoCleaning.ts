@@ -23,10 +23,10 @@ export const notAPhoto = (): Refusal =>
   new Refusal(415, 'not_a_photo', "That file isn't a photo we can read. Please use a JPEG, PNG or WebP.");
 
 /** Draws the photo again as an upright JPEG, which leaves its location and all other metadata behind. */
-export function cleanPhoto(source: string | Buffer): Promise<Buffer> {
+export function cleanPhoto(file: string): Promise<Buffer> {
   return inTurn(async () => {
     try {
-      const photo = sharp(source, { limitInputPixels: false, failOn: 'error' });
+      const photo = sharp(file, { limitInputPixels: false, failOn: 'error' });
       const { width, height } = await photo.metadata();
       if (width * height > MAX_PHOTO_PIXELS) throw photoTooLarge();
       // Optimized coding saves few bytes, and holds the whole picture in memory.

@@ -10,14 +10,15 @@ const idOf = (owner: string, key: string): string => `${owner}/${key}`;
 const wasRemoved = async (owner: string, key: string): Promise<boolean> =>
   Boolean(await revokedAt(['photo', owner, key]));
 
-export async function photoExists(owner: string, key: string): Promise<boolean> {
-  return (await Photo.exists({ owner, _id: idOf(owner, key) })) !== null;
+/** The first upload of a key stays. A late repeat of one that was removed stores nothing. */
+export async function storePhoto(owner: string, key: string, file: string): Promise<void> {
+  const isKnown = (await Photo.exists({ owner, _id: idOf(owner, key) })) ?? (await wasRemoved(owner, key));
+  if (!isKnown) await addPhoto(owner, key, await cleanPhoto(file));
+  // Checked last, so that a removal during the upload wins too.
+  if (await wasRemoved(owner, key)) await dropPhoto(owner, key);
 }
 
-/** The first upload of a key stays. A late repeat of one that was removed stores nothing. */
-export async function storePhoto(owner: string, key: string, source: string | Buffer): Promise<void> {
-  if (await photoExists(owner, key)) return;
-  const jpeg = await cleanPhoto(source);
+async function addPhoto(owner: string, key: string, jpeg: Buffer): Promise<void> {
   const _id = idOf(owner, key);
   const fileId = `${_id}/${randomUUID()}`;
   await pipeline([jpeg], photoFiles.write(fileId));
@@ -27,8 +28,6 @@ export async function storePhoto(owner: string, key: string, source: string | Bu
     if (!isDuplicateKey(error)) throw error;
     await photoFiles.remove(fileId);
   }
-  // Checked last, so that a removal during the upload wins too.
-  if (await wasRemoved(owner, key)) await dropPhoto(owner, key);
 }
 
 export async function openPhoto(

@@ -1,8 +1,14 @@
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { MAX_PHOTO_BYTES, MINUTE_MS } from '@home-safety/domain';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { database } from '../models/database';
 import { idsUnder } from '../models/Photo';
+import { refusal } from './circle/support';
 import { jpegWithLocation, uploadPhoto } from './support/photos';
 import { useServer } from './support/server';
 
@@ -50,6 +56,45 @@ test.each([
   const ruth = await server.member();
   expect(await uploadPhoto(ruth, 'bad', await make())).toMatchObject({ status, body: { error: { code } } });
   expect(await chunksOf(ruth)).toBe(0);
+});
+
+const MULTIPART = 'multipart/form-data; boundary=cut';
+const part = (name, text) => `--cut\r\nContent-Disposition: form-data; ${name}\r\n\r\n${text}\r\n`;
+const filePart = (field) => part(`name="${field}"; filename="../a.jpg"`, 'text');
+
+test.each([
+  ['no boundary', 'multipart/form-data', filePart('photo')],
+  ['no end', MULTIPART, filePart('photo')],
+  ['a broken header', MULTIPART, '--cut\r\n: \0\r\n\r\n--cut--'],
+  ['another field', MULTIPART, `${filePart('picture')}--cut--`],
+  ['two files', MULTIPART, `${filePart('photo').repeat(2)}--cut--`],
+  ['text for a file', MULTIPART, `${part('name="photo[$ne]"', '1')}--cut--`],
+  ['a nameless field', MULTIPART, `${part('name=""', '1')}--cut--`],
+  ['a huge index', MULTIPART, `${part('name="a[4294967294]"', '1')}${part('name="a[b]"', '1')}--cut--`],
+  ['a deep field', MULTIPART, `${part(`name="a${'[b]'.repeat(4000)}"`, '1')}--cut--`],
+])('a form with %s is refused', async (_name, type, text) => {
+  const ruth = await server.member();
+  expect(refusal(await ruth.post('/media?key=bad', new Blob([text], { type })))).toBe('415 not_a_photo');
+});
+
+test('stalled uploads hold up nobody, and leave no file when their phones hang up', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'home-safety-test-'));
+  vi.stubEnv('TMPDIR', folder);
+  onTestFinished(() => (vi.unstubAllEnvs(), rm(folder, { recursive: true })));
+  const ruth = await server.member();
+  const headers = { authorization: `Bearer ${ruth.token}`, 'content-type': MULTIPART };
+  const stalled = Array.from({ length: 8 }, (_, key) => {
+    const upload = request(`${server.url}/media?key=slow${key}`, { method: 'POST', headers });
+    upload.write(filePart('photo'));
+    return upload;
+  });
+  const waiting = () => expect.poll(() => readdir(folder, { recursive: true }), { timeout: 30_000 });
+  // A folder and a file each.
+  await waiting().toHaveLength(2 * stalled.length);
+  expect((await uploadPhoto(ruth, 'quick')).status).toBe(200);
+  await Promise.all(stalled.map((upload) => once(upload.destroy(), 'error')));
+  await waiting().toEqual([]);
+  expect(await chunksOf(ruth)).toBe(1);
 });
 
 test('a removed photo is gone, and a late repeat of its upload does not bring it back', async () => {
