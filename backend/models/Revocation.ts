@@ -6,8 +6,10 @@ export interface RevocationDoc {
   _id: string;
   /** Null once it has been lifted. */
   at: number | null;
+  /** By the database's clock. Tells a restore which of two copies is newer. The earliest rows lack it. */
+  changedAt?: Date;
 }
 
-const schema = new Schema<RevocationDoc>({ _id: String, at: Number }, { versionKey: false });
+const schema = new Schema<RevocationDoc>({ _id: String, at: Number, changedAt: Date }, { versionKey: false });
 
 export const Revocation = model('Revocation', schema, 'revocations');

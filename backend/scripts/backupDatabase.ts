@@ -32,11 +32,14 @@ export async function backUp(
 }
 
 /** Every collection as of one moment, so that records agree with their counters and photos with their data. */
-async function* snapshotOf(collections: string[]): AsyncGenerator<BackupRow> {
+export async function* snapshotOf(collections: string[]): AsyncGenerator<BackupRow> {
   const session = mongoose.connection.getClient().startSession({ snapshot: true });
   try {
     for (const collection of collections) {
-      const docs = database().collection(collection).find({}, { session, promoteValues: false });
+      // Without its own read concern, a read takes the connection's, which overrides the session's snapshot.
+      const docs = database()
+        .collection(collection)
+        .find({}, { session, readConcern: { level: 'snapshot' }, promoteValues: false });
       for await (const doc of docs) yield { collection, doc };
     }
   } finally {

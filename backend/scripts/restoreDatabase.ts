@@ -43,13 +43,16 @@ export async function restoreFrom(
   return { takenAt, databaseWasLost };
 }
 
-/** A row that is there already is newer, so it stays. */
+/** The newer of two rows stays. One that is there already may have come from an older backup. */
 async function addRevocations(file: string): Promise<void> {
   for await (const { docs } of readBackup(file, REVOCATIONS)) {
     await collectionOf(Revocation).bulkWrite(
-      (docs as RevocationDoc[]).map(({ _id, ...fields }) => ({
-        updateOne: { filter: { _id }, update: { $setOnInsert: fields }, upsert: true },
-      })),
+      (docs as RevocationDoc[]).flatMap(({ _id, ...row }) => {
+        const add = { updateOne: { filter: { _id }, update: { $setOnInsert: row }, upsert: true } };
+        if (!row.changedAt) return [add];
+        const older = { _id, changedAt: { $not: { $gte: row.changedAt } } };
+        return [add, { updateOne: { filter: older, update: { $set: row } } }];
+      }),
     );
   }
 }

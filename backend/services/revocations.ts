@@ -11,7 +11,11 @@ export async function recordRevocation(
   at: number | null,
   session?: Transaction,
 ): Promise<void> {
-  await Revocation.updateOne({ _id: digestOf(...subject) }, { at }, { upsert: true, session });
+  await Revocation.updateOne(
+    { _id: digestOf(...subject) },
+    { $set: { at }, $currentDate: { changedAt: true } },
+    { upsert: true, session },
+  );
 }
 
 /** Null when it was lifted, undefined when there never was one. */

@@ -6,10 +6,10 @@ import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { connectDatabase, database } from '../models/database';
-import { backUp } from '../scripts/backupDatabase';
+import { backUp, snapshotOf } from '../scripts/backupDatabase';
 import { restoreFrom } from '../scripts/restoreDatabase';
 import { cancelDeletion } from '../services/deletion';
-import { join, refusal } from './circle/support';
+import { join, post, refusal } from './circle/support';
 import { uploadPhoto } from './support/photos';
 import { checkRecord, pullAll } from './support/records';
 import { useServer } from './support/server';
@@ -61,9 +61,12 @@ test.each(['still there', 'lost'])(
     const removed = await join(ruth, await server.member());
     const kept = await join(ruth, await server.person());
     const tablet = await server.signIn(ruth);
+    const [takenBack, shared] = [post([kept]), post([kept])];
+    for (const draft of [takenBack, shared]) await ruth.post('/posts', draft);
     await doubter.post('/account/deletion');
     const file = await backup();
 
+    await ruth.delete(`/posts/${takenBack.id}`);
     await leaver.post('/account/deletion');
     await ruth.delete(`/circle/members/${removed.seat}`);
     await tablet.post('/auth/logout');
@@ -76,27 +79,49 @@ test.each(['still there', 'lost'])(
     expect(refusal(await leaver.get('/changes'))).toBe('401 deleted');
     expect(refusal(await removed.get(removed.at('/help-requests')))).toBe('403 not_in_circle');
     expect(refusal(await tablet.get('/changes'))).toBe('401 session_ended');
-    expect((await kept.get(kept.at('/help-requests'))).status).toBe(200);
+    expect((await kept.get(kept.at('/posts'))).body.posts).toMatchObject([{ id: shared.id }]);
     expect((await server.signIn(doubter)).id).toBe(doubter.id);
     // Not `deleted`, which would wipe the only copy of their records.
     expect(refusal(await newcomer.get('/changes'))).toBe('401 session_ended');
   },
 );
 
+test('newer revocations win when they are given only on a second run', async () => {
+  const [ruth, leaver, doubter] = await Promise.all([server.member(), server.member(), server.member()]);
+  const sam = await join(ruth, await server.person());
+  const shareLocation = (on) => ruth.patch(`/circle/members/${sam.seat}`, { shareLocation: on });
+  await shareLocation(true);
+  for (const person of [leaver, doubter]) await person.post('/account/deletion');
+  await cancelDeletion(leaver.id, server.now());
+  const leaverAgain = await server.signIn(leaver);
+  const file = await backup();
+
+  await shareLocation(false);
+  await leaverAgain.post('/account/deletion');
+  await cancelDeletion(doubter.id, server.now());
+  const revocations = await backup({ revocationsOnly: true });
+  await database().dropDatabase();
+  // The last run shows that an older file undoes nothing.
+  for (const options of [{}, { revocations }, { revocations: file }]) await restore(file, options);
+
+  expect((await ruth.get('/circle')).body.people).toMatchObject([{ shareLocation: false }]);
+  expect(refusal(await leaverAgain.get('/changes'))).toBe('401 deleted');
+  expect((await server.signIn(doubter)).id).toBe(doubter.id);
+});
+
 test('a backup taken during writes holds one moment', async () => {
   const ruth = await server.member();
-  let sent = 0;
-  let backingUp = true;
-  const writing = (async () => {
-    while (backingUp) await ruth.post('/checks', { records: [checkRecord(++sent)] });
-  })();
-  await expect.poll(() => sent, { timeout: 30_000 }).toBeGreaterThan(3);
-  const file = await backup().finally(() => (backingUp = false));
-  await writing;
-  await restore(file);
+  await ruth.post('/checks', { records: [checkRecord(1)] });
+  const rows = [];
+  for await (const { collection, doc } of snapshotOf(['records', 'revisionCounters'])) {
+    if (rows.length === 0) await ruth.post('/checks', { records: [checkRecord(2)] });
+    rows.push({ collection, owner: doc.owner ?? doc._id, revision: Number(doc.revision) });
+  }
 
-  const { revision } = await database().collection('revisionCounters').findOne({ _id: ruth.id });
-  expect(await database().collection('records').countDocuments({ owner: ruth.id })).toBe(revision);
+  expect(rows.filter(({ owner }) => owner === ruth.id)).toMatchObject([
+    { collection: 'records', revision: 1 },
+    { collection: 'revisionCounters', revision: 1 },
+  ]);
 });
 
 test('a restore that should not go ahead changes nothing', async () => {
