@@ -67,9 +67,10 @@ export const circleHooks: AccountHooks = {
   },
 
   async afterRestore(now) {
-    for await (const doc of collectionOf(Circle).find({ 'members.0': { $exists: true } })) {
+    // Small batches, since a cursor that waits ten minutes for its next one is closed.
+    for await (const doc of collectionOf(Circle).find({}, { batchSize: 100 })) {
       await reapplyRemovals({ ...doc, id: doc._id }, now);
-      await reapplyTakingBack(doc._id, now);
+      await reapplyTakingBack(doc._id);
     }
   },
 };

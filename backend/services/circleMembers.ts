@@ -47,13 +47,15 @@ export async function invitePerson(
   now: number,
 ): Promise<StoredCircle> {
   // A cancel can overtake the invite that it cancels.
-  if (await revokedAt(removalOf(circle.id, invite.id))) return circle;
+  const wasCanceled = (): Promise<unknown> => revokedAt(removalOf(circle.id, invite.id));
+  if (await wasCanceled()) return removeMember(circle, invite.id, now);
   const store = (): Promise<StoredCircle> =>
     changeCircle(circle, now, (state) => addInvite(state, invite, newInviteCode(), now));
-  return store().catch((error: unknown) => {
+  const stored = await store().catch((error: unknown) => {
     if (isDuplicateKey(error)) return store();
     throw error;
   });
+  return (await wasCanceled()) ? removeMember(stored, invite.id, now) : stored;
 }
 
 async function circleWithInvite(code: string, now: number): Promise<StoredCircle> {

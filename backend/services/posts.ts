@@ -59,11 +59,22 @@ export async function readPost(circle: CircleRoster, userId: string, id: string)
   return post;
 }
 
-/** Those who left, or lost the location switch, while the post was on its way do not get it. */
 export async function sharePost(circle: CircleRoster, draft: NewPost, now: number): Promise<SharedPost> {
-  const earlier = await findPost(circle, circle.id, draft.id);
-  if (earlier) return earlier;
-  if (await revokedAt(takingBackOf(circle.id, draft.id))) throw new CircleRefusal('post_unknown');
+  await refuseTakenBack(circle.id, draft.id);
+  const post = (await findPost(circle, circle.id, draft.id)) ?? (await storePost(circle, draft, now));
+  // Checked again, so that taking it back while it was being stored wins too.
+  await refuseTakenBack(circle.id, draft.id);
+  return post;
+}
+
+async function refuseTakenBack(circleId: string, id: string): Promise<void> {
+  if (!(await revokedAt(takingBackOf(circleId, id)))) return;
+  await dropPost(circleId, id);
+  throw new CircleRefusal('post_unknown');
+}
+
+/** Those who left, or lost the location switch, while the post was on its way do not get it. */
+async function storePost(circle: CircleRoster, draft: NewPost, now: number): Promise<SharedPost> {
   const recipientIds = possibleRecipients(circle.members, draft.content.type)
     .map(({ id }) => id)
     .filter((id) => draft.recipientIds.includes(id));
@@ -102,13 +113,17 @@ export async function replyToPost(
 /** The revocation keeps a late repeat, or a restored backup, from sharing it again. */
 export async function takePostBack(circleId: string, id: string, now: number): Promise<void> {
   await recordRevocation(takingBackOf(circleId, id), now);
+  await dropPost(circleId, id);
+}
+
+async function dropPost(circleId: string, id: string): Promise<void> {
   await collectionOf(Post).deleteOne({ circleId, _id: keyOf(circleId, id) });
 }
 
-export async function reapplyTakingBack(circleId: string, now: number): Promise<void> {
+export async function reapplyTakingBack(circleId: string): Promise<void> {
   const ids = await collectionOf(Post).distinct('id', { circleId });
   const revoked = await Promise.all(ids.map((id) => revokedAt(takingBackOf(circleId, id))));
-  for (const id of ids.filter((_, index) => revoked[index])) await takePostBack(circleId, id, now);
+  for (const id of ids.filter((_, index) => revoked[index])) await dropPost(circleId, id);
 }
 
 export async function feedShowsPhoto(

@@ -80,6 +80,21 @@ it('stores a repeated invite, request, note, post and reply once', async () => {
   expect((await ruth.get('/posts')).body.posts).toMatchObject([{ replies: [{ body: 'Hi' }] }]);
 });
 
+it('keeps no post that was taken back, and no invite that was canceled, while it was on its way', async () => {
+  const ruth = await server.member();
+  const sam = await join(ruth, await server.person());
+  for (let round = 0; round < 20; round++) {
+    const [draft, id] = [post([sam]), newId()];
+    await Promise.all([ruth.post('/posts', draft), ruth.delete(`/posts/${draft.id}`)]);
+    await Promise.all([
+      ruth.post('/circle/invite', { id, name: 'Lena', role: 'friend' }),
+      ruth.delete(`/circle/members/${id}`),
+    ]);
+  }
+  expect((await sam.get(sam.at('/posts'))).body.posts).toEqual([]);
+  expect((await ruth.get('/circle')).body.people).toMatchObject([{ id: sam.seat }]);
+});
+
 it('loses no note and passes no limit when many write at once', async () => {
   const ruth = await server.member();
   const shared = post([await join(ruth, await server.person())]);
