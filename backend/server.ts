@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import dotenv from 'dotenv';
@@ -12,7 +11,8 @@ dotenv.config({ quiet: true });
 
 try {
   const server = await startServer(productionSettings(process.env, (path) => readFileSync(path, 'utf8')));
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // `on`, not `once`: a second signal, as npx sends after Ctrl-C, must not cut off the requests under way.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.log(`Ready: ${server.url}`);
   await stopSignal;
   await server.close();

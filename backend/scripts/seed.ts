@@ -50,5 +50,5 @@ async function createDemoPeople(password: string, context: Context, now: number)
   for (const id of [memberId, newId]) await setPlanEnd(id, now + DEMO_PLAN_DAYS * DAY_MS, now);
   for (const [kind, records] of sampleRecords({ now, days: 30, seed: 1 }))
     await storeRecords(memberId, kind, records);
-  await seedCircle({ memberId, helperId }, context, now);
+  await seedCircle({ memberId, helperId }, now);
 }

@@ -1,5 +1,4 @@
 import { dayOf, type HelpAction, shiftDay } from '@home-safety/domain';
-import type { Context } from '../context';
 import { readAccount } from '../services/accountReader';
 import { invitePerson, joinByCode } from '../services/circleMembers';
 import { readCircle } from '../services/circles';
@@ -10,7 +9,6 @@ const INVITE_ID = 'sample-helper';
 /** Puts the demo helper in the demo member's circle, with a request in each state. Safe to repeat. */
 export async function seedCircle(
   { memberId, helperId }: { memberId: string; helperId: string },
-  _context: Context,
   now: number,
 ): Promise<void> {
   const [empty, helper] = await Promise.all([readCircle(memberId), readAccount(helperId)]);

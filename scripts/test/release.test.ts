@@ -57,13 +57,14 @@ async function deploy(source, database) {
   };
 }
 
-/** Stops the server while a sign-in is half sent, and gives the reply that it still makes. */
+/** Tells the server twice to stop while a sign-in is half sent, and gives the reply that it still makes. */
 async function signInDuringShutdown(server, agent) {
   const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
   const request = https.request(`${server.url}/auth/login`, { method: 'POST', agent, headers });
   await once(request, 'continue');
   server.child.kill('SIGTERM');
   await expect.poll(() => server.api.get('/health').catch(() => 'closed'), { timeout: 9000 }).toBe('closed');
+  server.child.kill('SIGTERM');
   const [reply] = await once(
     request.end(JSON.stringify({ email: FORM.email, password: FORM.password })),
     'response',
