@@ -45,7 +45,7 @@ export function handlerFor(route: Route, context: Context): RequestHandler {
 const NOT_UNDERSTOOD = "Something in that request isn't right. Please check it and try again.";
 
 /** A schema's own messages are kept. Zod's defaults are for programmers, and can quote the input. */
-export function parse<T>(schema: z.ZodType<T>, value: unknown): T {
+function parse<T>(schema: z.ZodType<T>, value: unknown): T {
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
   const { error = parsed.error } = schema.safeParse(value, { error: () => NOT_UNDERSTOOD });

@@ -26,7 +26,7 @@ export async function authorize<Caller extends Viewer | undefined, Grant, Input>
 }
 
 /** Throws the 401 that sends the app back to Sign-in, unless a plan of their own or a member's covers them. */
-export async function requireAnyPlan(viewer: Viewer, now: number): Promise<void> {
+async function requireAnyPlan(viewer: Viewer, now: number): Promise<void> {
   if (viewer.ownPlanActive || (await isCoveredByCircle(viewer.id, now))) return;
   throw new Refusal(401, 'plan_inactive', "Your plan isn't active. Please visit the website to set it up.");
 }

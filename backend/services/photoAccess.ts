@@ -6,7 +6,7 @@ import { circleSharesPhoto } from './circleHooks';
 import { Refusal } from './refusal';
 import { type Viewer, viewerOfSession } from './sessions';
 
-export const PHOTO_LINK_MINUTES = 10;
+const PHOTO_LINK_MINUTES = 10;
 
 interface Pass {
   sub: string;

@@ -13,7 +13,7 @@ import { RevisionCounter } from '../models/RevisionCounter';
 import { StoredRecord, type StoredRecordDoc } from '../models/StoredRecord';
 
 /** Keeps a record within one stored value on a phone, and well within one page of a pull. */
-export const MAX_RECORD_BYTES = 1_000_000;
+const MAX_RECORD_BYTES = 1_000_000;
 
 const WRITES_PER_TRANSACTION = 1000;
 

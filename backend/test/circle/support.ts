@@ -40,7 +40,7 @@ export async function ask(member, fields = {}) {
 
 export const boardOf = async (member) => (await member.get('/help-requests')).body.requests;
 
-export const SUMMARY = {
+const SUMMARY = {
   type: 'safety_summary',
   day: '2027-01-06',
   openCount: 1,

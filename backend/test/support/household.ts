@@ -7,7 +7,7 @@ import { ask, join, newId, post } from '../circle/support';
 import { uploadPhoto } from './photos';
 
 /** A few records of every kind. */
-export function someOfEveryKind(now: number) {
+function someOfEveryKind(now: number) {
   const room = { type: 'bathroom', label: 'Upstairs', addedAt: now, hidden: false } as const;
   const unsampled = [
     editOf(roomKind, 'bathroom-2', { set: room }),
