@@ -85,7 +85,9 @@ export async function removeMember(
   session?: Transaction,
 ): Promise<StoredCircle> {
   await recordRevocation(removalOf(circle.id, memberId), now, session);
-  return changeCircle(circle, now, (state, at) => endMembership(state, memberId, at), session);
+  // Read again: an invite stored after this sees the revocation, and one stored before it shows here.
+  const [latest = circle] = await findCircles({ _id: circle.id }, session);
+  return changeCircle(latest, now, (state, at) => endMembership(state, memberId, at), session);
 }
 
 export async function setLocationSwitch(
