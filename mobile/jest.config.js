@@ -20,6 +20,13 @@ const project = (platform) => ({
   // The native projects are generated once, for both platforms.
   testPathIgnorePatterns: platform === 'ios' ? ['<rootDir>/test/config/'] : [],
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+  // The app's own code runs as it ships: through the React Compiler.
+  transform: {
+    '/mobile/(src/.*|App)\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${SHIPPED_AS_MODULES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

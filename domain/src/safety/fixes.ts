@@ -1,4 +1,5 @@
 import { DAY_MS } from '../calendar';
+import { remembered } from '../remembered';
 import type { FixEntry } from './kinds';
 
 export const FIX_UNDO_MS = DAY_MS;
@@ -35,9 +36,6 @@ export function isFixTouched(entry: FixEntry): boolean {
   return entry.outcome !== null || entry.confirmedAt !== null || entry.moved || entry.photoKey !== null;
 }
 
-// Unchanged records give the same object, so a tap redraws one card and not a hundred.
-const readBefore = new WeakMap<FixEntry, Fix | null>();
-
 function readOne(entry: FixEntry): Fix | null {
   const findings = Object.values(entry.findings);
   const standing = findings.filter((finding) => finding.stands).map((finding) => finding.at);
@@ -58,25 +56,45 @@ function succeeded(fix: Fix, successor: Fix): Fix {
   return { ...fix, status: 'replaced', closedAt, successorId: successor.id };
 }
 
-/** Leaves out withdrawn fixes. Only the last occurrence of a hazard in a room can be open. */
-export function readFixes(entries: readonly FixEntry[]): Fix[] {
-  const hazards = new Map<string, Fix[]>();
-  for (const entry of entries) {
-    if (!readBefore.has(entry)) readBefore.set(entry, readOne(entry));
-    const fix = readBefore.get(entry);
-    if (!fix) continue;
-    const key = fix.roomId && fix.questionId ? hazardKey(fix.roomId, fix.questionId) : fix.id;
-    hazards.set(key, [...(hazards.get(key) ?? []), fix]);
-  }
-  return [...hazards.values()].flatMap((occurrences) =>
-    occurrences
-      .sort((a, b) => occurrenceOf(a.id) - occurrenceOf(b.id))
-      .map((fix, index) => {
-        const successor = occurrences[index + 1];
-        return successor ? succeeded(fix, successor) : fix;
-      }),
-  );
+interface Occurrence {
+  fix: Fix;
+  hazard: string;
+  number: number;
+  succeededBy: (successor: Fix) => Fix;
 }
+
+// Unchanged records give the same objects, so a tap redraws one card and not a hundred.
+const occurrenceIn = remembered((entry: FixEntry): Occurrence | null => {
+  const fix = readOne(entry);
+  if (!fix) return null;
+  return {
+    fix,
+    hazard: fix.roomId && fix.questionId ? hazardKey(fix.roomId, fix.questionId) : fix.id,
+    number: occurrenceOf(fix.id),
+    succeededBy: remembered((successor) => succeeded(fix, successor)),
+  };
+});
+
+/** Leaves out withdrawn fixes. Only the last occurrence of a hazard in a room can be open. */
+export const readFixes: (entries: readonly FixEntry[]) => readonly Fix[] = remembered((entries) => {
+  const hazards = new Map<string, Occurrence[]>();
+  for (const entry of entries) {
+    const occurrence = occurrenceIn(entry);
+    if (!occurrence) continue;
+    const others = hazards.get(occurrence.hazard);
+    if (others) others.push(occurrence);
+    else hazards.set(occurrence.hazard, [occurrence]);
+  }
+  const fixes: Fix[] = [];
+  for (const occurrences of hazards.values()) {
+    occurrences.sort((a, b) => a.number - b.number);
+    occurrences.forEach(({ fix, succeededBy }, index) => {
+      const next = occurrences[index + 1];
+      fixes.push(next ? succeededBy(next.fix) : fix);
+    });
+  }
+  return fixes;
+});
 
 export function latestFixFor(fixes: readonly Fix[], roomId: string, questionId: string): Fix | undefined {
   return fixes.find((fix) => fix.roomId === roomId && fix.questionId === questionId && !fix.successorId);

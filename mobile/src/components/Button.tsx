@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { makeStyles, useTheme } from '../context/ThemeContext';
 import { Icon, type IconName } from './Icon';
-import { inkColor, Text } from './Text';
+import { inkColor } from './inks';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const INKS = { primary: 'onBrand', outline: 'brand', tinted: 'brand', danger: 'red' } as const;

@@ -1,13 +1,16 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useContext } from 'react';
+import { Text as NativeText, type TextStyle, View } from 'react-native';
+import { IconFontLoaded } from '../context/IconFont';
 import { makeStyles, useTheme } from '../context/ThemeContext';
 import type { Tone } from '../theme';
-import { inkColor, type Ink } from './Text';
+import { type Ink, useInks, useTints } from './inks';
 
-export type IconName = ComponentProps<typeof Feather>['name'];
+export type IconName = keyof typeof Feather.glyphMap;
 
-/** Always beside words, so screen readers skip it. */
+const sized = (side: number): TextStyle => ({ width: side, height: side, fontSize: side, lineHeight: side });
+
+/** Always beside words, so screen readers skip it. One text node, since a screen can hold a hundred. */
 export function Icon({
   name,
   color = 'text',
@@ -17,23 +20,28 @@ export function Icon({
   color?: Ink;
   size?: number;
 }): ReactElement {
-  const { colors, glyphSize } = useTheme();
-  const side = size ?? glyphSize;
+  const styles = useStyles();
+  const inks = useInks();
+  const isLoaded = useContext(IconFontLoaded);
   return (
-    // The box holds the icon's place while its font loads.
-    <View aria-hidden style={{ width: side, height: side }}>
-      <Feather name={name} size={side} color={inkColor(colors, color)} />
-    </View>
+    <NativeText
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, inks[color], size !== undefined && sized(size)]}
+    >
+      {isLoaded && String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </NativeText>
   );
 }
 
 /** Decoration, which gives its room to the words at large text. */
 export function IconSquare({ icon, tone = 'brand' }: { icon: IconName; tone?: Tone }): ReactElement | null {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
+  const tints = useTints();
   const styles = useStyles();
   if (isLargeText) return null;
   return (
-    <View style={[styles.square, { backgroundColor: colors.tones[tone].tint }]}>
+    <View style={[styles.square, tints[tone]]}>
       <Icon name={icon} color={tone} />
     </View>
   );
@@ -41,17 +49,25 @@ export function IconSquare({ icon, tone = 'brand' }: { icon: IconName; tone?: To
 
 /** The round badge over a form or a message. */
 export function IconBadge({ icon, tone = 'brand' }: { icon: IconName; tone?: Tone }): ReactElement | null {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
+  const tints = useTints();
   const styles = useStyles();
   if (isLargeText) return null;
   return (
-    <View style={[styles.square, styles.badge, { backgroundColor: colors.tones[tone].tint }]}>
+    <View style={[styles.square, styles.badge, tints[tone]]}>
       <Icon name={icon} color={tone} size={36} />
     </View>
   );
 }
 
 const useStyles = makeStyles(({ glyphSize, radius }) => ({
+  glyph: {
+    ...sized(glyphSize),
+    flexShrink: 0,
+    fontFamily: Feather.getFontFamily(),
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
   square: {
     width: 2 * glyphSize,
     height: 2 * glyphSize,

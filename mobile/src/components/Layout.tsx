@@ -1,6 +1,7 @@
+import { mapValues } from '@home-safety/domain';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { makeStyles, useTheme } from '../context/ThemeContext';
+import { makeStyles } from '../context/ThemeContext';
 import type { Space } from '../theme';
 
 interface GroupProps extends ViewProps {
@@ -9,16 +10,16 @@ interface GroupProps extends ViewProps {
 
 /** A column. With `grow`, it takes the rest of an `Inline`. */
 export function Stack({ gap = 'md', grow, style, ...rest }: GroupProps & { grow?: boolean }): ReactElement {
-  const { space } = useTheme();
+  const gaps = useGaps();
   const styles = useStyles();
-  return <View {...rest} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Things side by side. With `wrap`, those that do not fit go to the next line. */
 export function Inline({ gap = 'md', wrap, style, ...rest }: GroupProps & { wrap?: boolean }): ReactElement {
-  const { space } = useTheme();
+  const gaps = useGaps();
   const styles = useStyles();
-  return <View {...rest} style={[styles.inline, { gap: space[gap] }, wrap && styles.wrap, style]} />;
+  return <View {...rest} style={[styles.inline, gaps[gap], wrap && styles.wrap, style]} />;
 }
 
 /** Equal columns, or one column when the text needs the width. */
@@ -36,6 +37,8 @@ export function Pair({ children }: { children: ReactNode }): ReactElement {
     </View>
   );
 }
+
+const useGaps = makeStyles(({ space }) => mapValues(space, (gap) => ({ gap })));
 
 const useStyles = makeStyles(({ space, fitsTwoColumns }) => ({
   grow: { flex: 1, minWidth: 0 },

@@ -4,6 +4,7 @@ import { makeStyles, useTheme } from '../context/ThemeContext';
 import type { Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useTints } from './inks';
 import { RevealContext } from './reveal';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -29,7 +30,8 @@ export function Notice({
   live = tone === 'red',
   testID,
 }: NoticeProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
+  const tints = useTints();
   const styles = useStyles();
   const reveal = useContext(RevealContext);
   const ref = useRef<View>(null);
@@ -39,7 +41,7 @@ export function Notice({
   }, [live, message, reveal]);
 
   return (
-    <View ref={ref} testID={testID} style={[styles.notice, { backgroundColor: colors.tones[tone].tint }]}>
+    <View ref={ref} testID={testID} style={[styles.notice, tints[tone]]}>
       <View style={styles.line}>
         {icon && !isLargeText && <Icon name={icon} color={tone} />}
         <View style={styles.words}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { makeStyles, useTheme } from '../context/ThemeContext';
 import type { Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useTints } from './inks';
 import { Text } from './Text';
 
 export function Tag({
@@ -14,10 +15,11 @@ export function Tag({
   tone?: Tone;
   icon?: IconName;
 }): ReactElement {
-  const { colors, type, isLargeText } = useTheme();
+  const { type, isLargeText } = useTheme();
+  const tints = useTints();
   const styles = useStyles();
   return (
-    <View style={[styles.tag, { backgroundColor: colors.tones[tone].tint }]}>
+    <View style={[styles.tag, tints[tone]]}>
       {icon && !isLargeText && <Icon name={icon} color={tone} size={type.body} />}
       <Text variant="strong" color={tone} beside={24} style={styles.label}>
         {label}

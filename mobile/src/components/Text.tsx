@@ -7,10 +7,10 @@ import {
   type TextStyle,
 } from 'react-native';
 import { makeStyles, useTheme } from '../context/ThemeContext';
-import { sizeToFit, type Palette, type Tone, type TypeRole } from '../theme';
+import { sizeToFit, type TypeRole } from '../theme';
+import { type Ink, useInks } from './inks';
 
 export type TextVariant = TypeRole | 'strong';
-export type Ink = 'text' | 'quiet' | 'onBrand' | 'onEmergency' | Tone;
 
 export interface TextProps extends Pick<
   NativeProps,
@@ -35,14 +35,10 @@ const lineHeightOf = (size: number): number => Math.round(size * (size > 24 ? 1.
 /** Keeps "8:00" and "AM" on one line. */
 const withWholeTimes = (text: string): string => text.replace(/(\d) ([AP]M)\b/g, '$1\u00a0$2');
 
-export function inkColor(colors: Palette, ink: Ink): string {
-  const isTone = (name: Ink): name is Tone => name in colors.tones;
-  return isTone(ink) ? colors.tones[ink].ink : colors[ink];
-}
-
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'text', align, maxSize = Infinity, beside = 0, style, ...rest } = props;
-  const { type, colors, contentWidth, inset } = useTheme();
+  const { type, contentWidth, inset } = useTheme();
+  const inks = useInks();
   const styles = useStyles();
   const words = typeof props.children === 'string' ? withWholeTimes(props.children) : props.children;
   const fullSize = type[variant === 'strong' ? 'body' : variant];
@@ -57,9 +53,9 @@ export function Text(props: TextProps): ReactElement {
       {...rest}
       style={[
         styles[variant],
-        color !== 'text' && { color: inkColor(colors, color) },
+        inks[color],
         size !== fullSize && { fontSize: size, lineHeight: lineHeightOf(size) },
-        align && { textAlign: align },
+        align && styles[align],
         style,
       ]}
     >
@@ -104,7 +100,6 @@ const useStyles = makeStyles(({ type, colors, space, isLargeText }) => {
     fontSize,
     fontWeight,
     lineHeight: lineHeightOf(fontSize),
-    color: colors.text,
     maxWidth: '100%',
   });
   return {
@@ -113,6 +108,9 @@ const useStyles = makeStyles(({ type, colors, space, isLargeText }) => {
     heading: face(type.heading, '700'),
     subtitle: face(type.subtitle, '700'),
     title: { ...face(type.title, '800'), letterSpacing: -0.4 },
+    left: { textAlign: 'left' },
+    center: { textAlign: 'center' },
+    right: { textAlign: 'right' },
     section: { marginTop: space.sm },
     quote: { borderLeftWidth: 4, borderColor: colors.edge, paddingLeft: isLargeText ? 8 : 12, gap: space.sm },
   };

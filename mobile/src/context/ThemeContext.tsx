@@ -1,6 +1,8 @@
+import { remembered } from '@home-safety/domain';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { buildTheme, type Theme } from '../theme';
+import { IconFont } from './IconFont';
 import { useSystemTextScale } from './useSystemTextScale';
 
 const ThemeContext = createContext<Theme | null>(null);
@@ -13,7 +15,11 @@ export function ThemeProvider({ boost, children }: { boost: boolean; children: R
     () => buildTheme({ isDark, systemScale, boost, width }),
     [isDark, systemScale, boost, width],
   );
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={theme}>
+      <IconFont>{children}</IconFont>
+    </ThemeContext>
+  );
 }
 
 export function useTheme(): Theme {
@@ -26,11 +32,8 @@ export function useTheme(): Theme {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const sheets = new WeakMap<Theme, Styles>();
+  const sheetFor = remembered((theme: Theme) => StyleSheet.create(build(theme)));
   return function useStyles() {
-    const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
+    return sheetFor(useTheme());
   };
 }

@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, setMany, type UseStore } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, promisifyRequest, type UseStore } from 'idb-keyval';
 import type { KeyValueStore } from './keyValueStore';
 
 // AsyncStorage on the web is localStorage, which a few years of records would fill.
@@ -14,6 +14,12 @@ export const storage: KeyValueStore = {
   keys: () => keys<string>(table),
   read: async (wanted) =>
     (await getMany<string | undefined>([...wanted], table)).map((value) => value ?? null),
-  write: (entries) => setMany(entries, table),
+  write: (entries) =>
+    table('readwrite', (store) => {
+      for (const [key, value] of entries) store.put(value, key);
+      // Left to commit by itself, it would first wait for the page to draw a frame.
+      store.transaction.commit();
+      return promisifyRequest(store.transaction);
+    }),
   remove: (unwanted) => delMany([...unwanted], table),
 };

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { screenRequestHandled } from '../store/screenRequestSlice';
 import { screenTables, selectAccess } from './screenTables';
 import { ThemedContainer } from './ThemedContainer';
+import { WhileInView } from './WhileInView';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,7 +30,10 @@ function StackFor({ access }: { access: keyof typeof screenTables }): ReactEleme
 
   return (
     <ThemedContainer container={container} onReady={() => setReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, children }) => <WhileInView screen={navigation}>{children}</WhileInView>}
+      >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}

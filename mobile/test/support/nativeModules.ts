@@ -28,8 +28,8 @@ jest.mock('expo-background-task', () => ({
   unregisterTaskAsync: jest.fn(async () => undefined),
 }));
 
-// The real icon loads its font and then renders again, outside any test's `act`.
-jest.mock('@expo/vector-icons/Feather', () => 'Feather');
+// The real hook loads the font and then renders again, outside any test's `act`.
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

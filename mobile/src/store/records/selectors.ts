@@ -2,6 +2,7 @@ import {
   type Entry,
   type Groups,
   type RecordKind,
+  remembered,
   type SyncedRecord,
   toEntry,
   type WithTombstone,
@@ -12,17 +13,9 @@ import { EMPTY_SHELF, type Shelf } from './shelf';
 
 type AnyEntry = Entry<WithTombstone<Groups>>;
 
-// An entry keeps its identity until its record changes, so untouched rows are not drawn again.
-function remembered<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new WeakMap<Key, Value>();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key) as Value;
-  };
-}
-
 const NO_SHELVES: KindShelves = new Map();
 const isKept = (entry: AnyEntry): boolean => !entry.removed;
+// An entry keeps its identity until its record changes, so untouched rows are not drawn again.
 const entryOf = remembered((record: SyncedRecord): AnyEntry => toEntry(record));
 const allOnShelf = remembered((shelf: Shelf) => [...shelf.values()].map(entryOf));
 const keptOnShelf = remembered((shelf: Shelf) => allOnShelf(shelf).filter(isKept));

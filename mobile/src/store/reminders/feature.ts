@@ -1,12 +1,10 @@
 import { HOUR_MS } from '@home-safety/domain';
-import { isInForeground, watchResume } from '../../device/foreground';
+import { watchResume } from '../../device/foreground';
+import { afterPaint } from '../afterPaint';
 import { selectMedicineRecords } from '../medicines/selectors';
 import type { AppStore, StoreFeature } from '../types';
 import { cancelAllNotices, holdQueue, reconcileReminders } from './reconciler';
 import { reminderMemorySlice, reminderStatusSlice } from './slices';
-
-// Long enough for the tap, or Home, to be drawn first.
-const AFTER_PAINT_MS = 120;
 
 export const remindersReducers = {
   reminderMemory: reminderMemorySlice.reducer,
@@ -17,13 +15,7 @@ export const remindersReducers = {
 function keepQueueTrue(store: AppStore): () => void {
   const letGo = holdQueue(store.getState().session.standing?.user.id ?? '');
   const run = (): void => void store.dispatch(reconcileReminders());
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const runSoon = (): void => {
-    clearTimeout(timer);
-    // Android's timers stand still in the background.
-    if (isInForeground()) timer = setTimeout(run, AFTER_PAINT_MS);
-    else run();
-  };
+  const soon = afterPaint(run);
 
   const inputs = (): unknown[] => [
     selectMedicineRecords(store.getState()),
@@ -33,18 +25,18 @@ function keepQueueTrue(store: AppStore): () => void {
   const unsubscribe = store.subscribe(() => {
     const before = seen;
     seen = inputs();
-    if (seen.some((input, index) => input !== before[index])) runSoon();
+    if (seen.some((input, index) => input !== before[index])) soon.request();
   });
   const stopWatchingResume = watchResume(run);
   const interval = setInterval(run, HOUR_MS);
-  runSoon();
+  soon.request();
 
   return () => {
     letGo();
     unsubscribe();
     stopWatchingResume();
     clearInterval(interval);
-    clearTimeout(timer);
+    soon.cancel();
   };
 }
 

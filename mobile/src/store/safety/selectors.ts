@@ -37,9 +37,7 @@ export const selectSafetyRecords: Selector<SafetyRecords> = memoized(
   (rooms, checks, answers, fixes, order) => ({ rooms, checks, answers, fixes, order }),
 );
 
-export const selectFixes: Selector<readonly Fix[]> = memoized([selectFixEntries], (fixes) =>
-  readFixes(fixes),
-);
+export const selectFixes: Selector<readonly Fix[]> = (state) => readFixes(selectFixEntries(state));
 
 const selectFixesById: Selector<Map<string, Fix>> = memoized(
   [selectFixes],

@@ -14,6 +14,7 @@ import {
   wellnessKind,
 } from '@home-safety/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { afterPaint } from '../afterPaint';
 import { saveRecords, selectRecords, selectShelf } from '../records';
 import { selectHasOwnPlan } from '../session/selectors';
 import type { AppStore, RootState } from '../types';
@@ -43,7 +44,7 @@ export const selectDailyScore: (state: RootState, minute: number) => DailyScore 
  */
 export function keepDailyScore(store: AppStore): () => void {
   let last: { day: string; score: DailyScore | null } | undefined;
-  return store.subscribe(() => {
+  const soon = afterPaint(() => {
     if (!selectHasOwnPlan(store.getState())) return;
     const minute = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
     const day = dayOf(minute);
@@ -52,4 +53,9 @@ export function keepDailyScore(store: AppStore): () => void {
     last = { day, score };
     void store.dispatch(saveRecords(() => [dailyScoreEdit(day, score)]));
   });
+  const unsubscribe = store.subscribe(soon.request);
+  return () => {
+    unsubscribe();
+    soon.cancel();
+  };
 }
