@@ -48,7 +48,7 @@ export const labelsKind = defineKind({
   groups: { notes: labelNotesSchema },
   combine: { notes: laterVersion },
   shelfOf: (id) => id,
-  atLaunch: () => false,
+  atLaunch: false,
 });
 
 export function keepLabel(notes: LabelNotes): RecordEdit[] {

@@ -37,7 +37,7 @@ export const medicineKind = defineKind({
   },
   combine: { schedule: joinSchedules },
   shelfOf: (id) => id,
-  atLaunch: () => true,
+  atLaunch: true,
 });
 export type Medicine = EntryOf<typeof medicineKind>;
 
@@ -76,7 +76,7 @@ export const doseKind = defineKind({
     }),
   },
   shelfOf: (id) => doseShelfOf(dayOfDose(id)),
-  atLaunch: (shelf, today) => shelf >= doseShelfOf(shiftDay(today, -DOSE_HISTORY_DAYS)),
+  atLaunch: (today) => doseShelfOf(shiftDay(today, -DOSE_HISTORY_DAYS)),
 });
 export type DoseLog = EntryOf<typeof doseKind>;
 

@@ -23,7 +23,7 @@ export const pharmaciesKind = defineKind({
     usualSince: instantSchema.nullable(),
   },
   shelfOf: () => 'all',
-  atLaunch: () => true,
+  atLaunch: true,
 });
 export type Pharmacy = EntryOf<typeof pharmaciesKind>;
 

@@ -22,8 +22,8 @@ interface KindOptions<V extends Groups> {
   name: string;
   /** The stored value on the phone that holds this record. A shelf must stay under 1 MB for ever. */
   shelfOf(id: string): string;
-  /** Whether a shelf is read before Home shows. The others are read when a screen asks for them. */
-  atLaunch(shelf: string, today: Day): boolean;
+  /** The shelves read before Home shows: all, none, or those from a name onward. The rest wait for a screen. */
+  atLaunch: boolean | ((today: Day) => string);
   /** Groups that are joined, not replaced. Each must be commutative, associative and idempotent. */
   combine?: { [G in keyof V]?: (a: V[G], b: V[G]) => V[G] };
   /** Records that only the server writes. */

@@ -50,7 +50,7 @@ export const roomKind = defineKind({
     hidden: z.boolean(),
   },
   shelfOf: () => 'all',
-  atLaunch: () => true,
+  atLaunch: true,
 });
 
 /** `<day>.<room>.<nth that day>`, so two offline devices that start a room on one day share the check. */
@@ -64,7 +64,7 @@ export const checkKind = defineKind({
     photoKey: recordIdSchema.nullable(),
   },
   shelfOf: (id) => monthOf(id),
-  atLaunch: (month, today) => month >= monthOf(shiftDay(today, -31)),
+  atLaunch: (today) => monthOf(shiftDay(today, -31)),
 });
 
 /** `<check>:<question>`. Each check is one shelf. */
@@ -75,7 +75,7 @@ export const answerKind = defineKind({
     answer: z.strictObject({ value: z.enum(ANSWER_VALUES), fixId: recordIdSchema.nullable() }),
   },
   shelfOf: (id) => id.slice(0, id.indexOf(':')),
-  atLaunch: () => false,
+  atLaunch: false,
 });
 
 /** The Yes that made a fix. It stops standing when that answer is changed. */
@@ -114,7 +114,7 @@ export const fixKind = defineKind({
   },
   combine: { findings: joinFindings },
   shelfOf: (id) => id.replace(/:.*:/, '.'),
-  atLaunch: () => true,
+  atLaunch: true,
 });
 
 /** One record, written only by a reorder. Fixes that it does not list follow, oldest first. */
@@ -123,7 +123,7 @@ export const fixOrderKind = defineKind({
   id: z.literal(FIX_ORDER_ID),
   groups: { fixIds: z.array(recordIdSchema).max(MAX_ORDERED_FIXES) },
   shelfOf: () => 'all',
-  atLaunch: () => true,
+  atLaunch: true,
 });
 
 export const safetyKinds: readonly AnyKind[] = [roomKind, checkKind, answerKind, fixKind, fixOrderKind];

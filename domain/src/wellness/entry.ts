@@ -70,7 +70,7 @@ const entries = defineKind({
     ...readingsSchema.shape,
   },
   shelfOf: monthOf,
-  atLaunch: (shelf, today) => shelf === monthOf(today),
+  atLaunch: monthOf,
   serverOnly: (id) => WEARABLE_BRANDS.some((brand) => id.endsWith(`.${brand}`)),
 });
 

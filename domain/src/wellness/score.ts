@@ -37,7 +37,7 @@ export const dailyScoreKind = defineKind({
   id: daySchema,
   groups: { score: scoreSchema.nullable() },
   shelfOf: monthOf,
-  atLaunch: (shelf, today) => shelf === monthOf(today),
+  atLaunch: monthOf,
 });
 
 export interface ScoreFacts {

@@ -11,7 +11,7 @@ const kind = defineKind({
     tags: z.array(z.number()),
   },
   shelfOf: () => 'all',
-  atLaunch: () => true,
+  atLaunch: true,
   combine: { tags: (a, b) => [...new Set([...a, ...b])].sort() },
 });
 const blank = { title: '', pressure: null, tags: [] };

@@ -1,4 +1,5 @@
 export * from './announce';
 export * from './listWords';
 export * from './timeWords';
+export * from './useIsFirstFrame';
 export * from './useNow';

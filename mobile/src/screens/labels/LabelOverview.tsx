@@ -6,7 +6,7 @@ import {
   overviewOf,
 } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   Card,
   Heading,
@@ -21,6 +21,7 @@ import {
   Text,
 } from '../../components';
 import { t } from '../../i18n';
+import { useIsFirstFrame } from '../../utils';
 import { ReadAloud } from '../shared/ReadAloud';
 import { formInWords, ingredientsInWords } from './labelWords';
 import { KeepReading, LabelSource, Passages } from './Passages';
@@ -47,7 +48,7 @@ export function LabelOverview({ medicineId, notes, children }: LabelOverviewProp
   const navigation = useNavigation();
   const { open, folded } = overviewOf(notes);
   // All that follows the first section starts below the screen's edge, so it is drawn a moment later.
-  const drawsAll = useDeferredValue(true, false);
+  const drawsAll = !useIsFirstFrame();
   const contents =
     nameKey(notes.ingredients.join()) === nameKey(notes.product) ? '' : ingredientsInWords(notes);
 

@@ -13,6 +13,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLabelNotes } from '../../store/labels';
 import { useRecord } from '../../store/records';
+import { useIsFirstFrame } from '../../utils';
 import { ReadAloud } from '../shared/ReadAloud';
 import { AdviceDisclaimer } from './AdviceDisclaimer';
 import { KeepReading, LabelSource, Passages } from './Passages';
@@ -20,6 +21,8 @@ import { KeepReading, LabelSource, Passages } from './Passages';
 /** About three screens of large type at first, then six a press. */
 const LENGTH_AT_FIRST = 1500;
 const LENGTH_PER_PRESS = 3000;
+/** More than one screen holds. */
+const LENGTH_IN_VIEW = 700;
 
 export function LabelTopicScreen({ route }: ScreenProps<'LabelTopic'>): ReactElement {
   const { medicineId, topic } = route.params;
@@ -40,7 +43,7 @@ function Topic({ notes, topic }: { notes: LabelNotes; topic: LabelTopicName }): 
     const texts = labelTopics(notes.sections).find(({ name }) => name === topic)?.texts ?? [];
     return { text: texts.join('\n'), passages: texts.flatMap(toPassages) };
   }, [notes, topic]);
-  const count = passagesWithin(passages, length);
+  const count = passagesWithin(passages, useIsFirstFrame() ? LENGTH_IN_VIEW : length);
   const wholeParts = useMemo(() => toParts(passages), [passages]);
   // Stop stays in view as the member scrolls. At large text nothing is pinned, so it goes first instead.
   const { isLargeText } = useTheme();

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { useLabelsReadAhead } from '../../store/labels';
 import { selectMedicineRecords, selectMedicines } from '../../store/medicines';
-import { useNow } from '../../utils';
+import { useIsFirstFrame, useNow } from '../../utils';
 import { AdviceDisclaimer } from '../labels/AdviceDisclaimer';
 import { CallPharmacyButton } from '../pharmacy/CallPharmacyButton';
 import { ReminderProof } from './ReminderProof';
@@ -15,10 +15,13 @@ import { ReminderWarnings } from './ReminderWarnings';
 import { TodaysDoses } from './TodaysDoses';
 import { routineInWords } from './words';
 
+const DOSES_IN_VIEW = 4;
+
 export function MedicinesScreen({ route }: ScreenProps<'Medicines'>): ReactElement {
   useLabelsReadAhead();
   const records = useAppSelector(selectMedicineRecords);
   const now = useNow();
+  const isFirstFrame = useIsFirstFrame();
   const doses = dosesAround(records, now);
   const todays = doses.filter(({ day }) => day === dayOf(now));
   const taken = todays.filter(({ answer }) => answer === 'taken').length;
@@ -34,7 +37,7 @@ export function MedicinesScreen({ route }: ScreenProps<'Medicines'>): ReactEleme
       <ReminderWarnings />
       {hasMedicines && <CallPharmacyButton />}
       {(hasMedicines || doses.length > 0) && <TodaysDoses doses={doses} now={now} />}
-      <WholeList hasLog={records.logs.length > 0} />
+      {!(isFirstFrame && doses.length > DOSES_IN_VIEW) && <WholeList hasLog={records.logs.length > 0} />}
     </Screen>
   );
 }

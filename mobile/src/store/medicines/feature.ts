@@ -1,5 +1,6 @@
 import { type Day, dayOf, MINUTE_MS } from '@home-safety/domain';
 import { watchResume } from '../../device/foreground';
+import { afterPaint } from '../afterPaint';
 import type { AppStore, StoreFeature } from '../types';
 import { closePastDays } from './thunks';
 
@@ -14,8 +15,10 @@ function closeEachDay(store: AppStore): () => void {
   };
   const interval = setInterval(check, MINUTE_MS);
   const stopWatchingResume = watchResume(check);
-  check();
+  const soon = afterPaint(check);
+  soon.request();
   return () => {
+    soon.cancel();
     clearInterval(interval);
     stopWatchingResume();
   };

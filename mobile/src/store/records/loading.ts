@@ -1,14 +1,24 @@
-import { type AnyKind, dayOf } from '@home-safety/domain';
+import { type AnyKind, dayOf, recordKinds } from '@home-safety/domain';
 import { storageTroubled } from '../troubleSlice';
 import { recordsSaved, shelfAt, shelvesFound } from './recordsSlice';
 import type { HasRecords, RecordsThunk } from './recordsThunk';
-import { kindsByName, pathOf, type ShelfPath, splitPath } from './shelf';
+import { pathOf, type ShelfPath, splitPath } from './shelf';
 
 export type ShelfNames = readonly string[] | 'all';
 
-export function isReadAtLaunch(path: ShelfPath, now: number): boolean {
-  const [kind, name] = splitPath(path);
-  return kindsByName.get(kind)?.atLaunch(name, dayOf(now)) ?? false;
+export function readAtLaunch(now: number): (path: ShelfPath) => boolean {
+  const today = dayOf(now);
+  const rules = new Map(
+    recordKinds.map(({ name, atLaunch }) => [
+      name,
+      typeof atLaunch === 'boolean' ? atLaunch : atLaunch(today),
+    ]),
+  );
+  return (path) => {
+    const [kind, name] = splitPath(path);
+    const rule = rules.get(kind) ?? false;
+    return typeof rule === 'boolean' ? rule : name >= rule;
+  };
 }
 
 /** Reads the outbox and the shelves that Home needs. Rejects, having changed nothing, if a read fails. */
@@ -16,10 +26,10 @@ export function openRecords(): RecordsThunk<Promise<void>> {
   return (dispatch, _, { vault, stampSource }) =>
     vault.inTurn(async () => {
       const { paths, outbox } = await vault.open();
-      const { now } = stampSource();
+      const isReadAtLaunch = readAtLaunch(stampSource().now);
       const edited = new Set(outbox.map(pathOf));
       const shelves = await vault.readShelves(
-        paths.filter((path) => edited.has(path) || isReadAtLaunch(path, now)),
+        paths.filter((path) => edited.has(path) || isReadAtLaunch(path)),
       );
       dispatch(shelvesFound(new Map(paths.map((path) => [path, shelves.get(path) ?? null]))));
       dispatch(recordsSaved(outbox));

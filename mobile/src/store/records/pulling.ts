@@ -1,7 +1,7 @@
 import type { PullReply } from '@home-safety/domain';
 import { createAction } from '@reduxjs/toolkit';
 import { pullChanges } from '../../api/records';
-import { isReadAtLaunch } from './loading';
+import { readAtLaunch } from './loading';
 import { shelfAt, shelvesFound } from './recordsSlice';
 import type { RecordsThunk } from './recordsThunk';
 import { groupByShelf, kindsByName } from './shelf';
@@ -29,9 +29,8 @@ function absorb(page: PullReply, since: string | null): RecordsThunk<Promise<voi
     }
     const known = page.records.filter(({ kind }) => kindsByName.has(kind));
     const shelves = await vault.shelve(groupByShelf(known.map(({ kind, ...record }) => ({ kind, record }))));
-    const { now } = stampSource();
-    const isWanted = (path: string): boolean =>
-      !!shelfAt(getState().records, path) || isReadAtLaunch(path, now);
+    const isReadAtLaunch = readAtLaunch(stampSource().now);
+    const isWanted = (path: string): boolean => !!shelfAt(getState().records, path) || isReadAtLaunch(path);
     if (shelves.size) {
       dispatch(
         shelvesFound(new Map([...shelves].map(([path, shelf]) => [path, isWanted(path) ? shelf : null]))),

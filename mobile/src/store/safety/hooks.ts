@@ -8,12 +8,13 @@ import {
   type RoomOverview,
 } from '@home-safety/domain';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../hooks';
 import { selectShelf, useRecords, useShelves } from '../records';
 import { selectCurrentCheckIds, selectFix, selectRoomOverviews } from './selectors';
 
 export function useFix(fixId: string): Fix | undefined {
-  return useAppSelector((state) => selectFix(state, fixId));
+  return useAppSelector((state) => selectFix(state, fixId), shallowEqual);
 }
 
 /** Every check, however old. Undefined until they have been read. */

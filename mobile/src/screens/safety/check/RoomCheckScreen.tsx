@@ -7,7 +7,7 @@ import {
   roomIdOfCheck,
 } from '@home-safety/domain';
 import { useNavigation, StackActions } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { Button } from '../../../components';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -28,10 +28,12 @@ function OpenedCheck(props: { roomId: string; checks: readonly CheckEntry[]; tit
   // Chosen once, so that Back still edits this check after its last answer has completed it.
   const [checkId] = useState(() => checkIdToOpen(props.checks, props.roomId, Date.now()));
   const answers = useAnswers(checkId);
-  return answers ? <Steps checkId={checkId} answers={answers} /> : <Reading title={props.title} />;
+  return answers ? <Steps checkId={checkId} saved={answers} /> : <Reading title={props.title} />;
 }
 
-function Steps({ checkId, answers }: { checkId: string; answers: CheckAnswers }): ReactElement {
+function Steps({ checkId, saved }: { checkId: string; saved: CheckAnswers }): ReactElement {
+  // The next question is drawn at once, without first redrawing this one with its answer.
+  const answers = useDeferredValue(saved);
   const navigation = useNavigation();
   const roomId = roomIdOfCheck(checkId);
   const questions = questionsOfRoom(roomId);

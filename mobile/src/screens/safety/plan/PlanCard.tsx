@@ -152,6 +152,8 @@ const useStyles = makeStyles(({ colors, radius, space, target, type }) => ({
   },
   more: { textDecorationLine: 'underline' },
   handle: {
+    // In a browser, a finger that moves at once would otherwise scroll the page.
+    touchAction: 'none',
     width: target.regular,
     height: target.regular,
     marginLeft: -space.md,

@@ -1,7 +1,8 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import { type AnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+import { shallowEqual } from 'react-redux';
 import { useTheme } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppStore } from '../../../store/hooks';
@@ -17,7 +18,7 @@ interface PlanListProps {
   onNeedsMore: (count: number) => void;
 }
 
-export function PlanList({ fixIds, scrollRef, onNeedsMore }: PlanListProps): ReactElement {
+function SortablePlan({ fixIds, scrollRef, onNeedsMore }: PlanListProps): ReactElement {
   const store = useAppStore();
   const gap = useTheme().space.md;
   const offset = useScrollOffset(scrollRef);
@@ -90,3 +91,6 @@ export function PlanList({ fixIds, scrollRef, onNeedsMore }: PlanListProps): Rea
     />
   );
 }
+
+/** Finishing a fix leaves the ids as they were, so the grid is not drawn again. The other props never change. */
+export const PlanList = memo(SortablePlan, (before, after) => shallowEqual(before.fixIds, after.fixIds));
