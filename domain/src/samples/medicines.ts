@@ -55,5 +55,8 @@ function historyOf(rows: Row[]): SampleHistory {
   };
 }
 
+/** The long list whatever the length of the history, for comparing like with like. */
+export const manyMedicinesSample = historyOf(MANY);
+
 export const medicinesSample: SampleHistory = (options) =>
   historyOf(options.days > 366 ? MANY : FEW)(options);

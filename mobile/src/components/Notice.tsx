@@ -27,9 +27,10 @@ export function Notice({
   tone = 'brand',
   icon,
   actions,
-  live = tone === 'red',
+  live: isLive,
   testID,
 }: NoticeProps): ReactElement {
+  const live = isLive ?? tone === 'red';
   const { isLargeText } = useTheme();
   const tints = useTints();
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button, type ButtonProps, Notice, Stack, Text } from '../../components';
 import { speak, type SpeechEnd } from '../../device/speech';
@@ -15,8 +15,8 @@ interface ReadAloudProps extends Pick<ButtonProps, 'variant'> {
 export function ReadAloud({ text, name, variant = 'tinted' }: ReadAloudProps): ReactElement {
   const [state, setState] = useState<SpeechEnd | 'speaking'>('done');
   const stop = useRef<() => void>(undefined);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- New text must end the reading of the old.
-  useFocusEffect(useCallback(() => () => stop.current?.(), [text]));
+  useFocusEffect(useCallback(() => () => stop.current?.(), []));
+  useEffect(() => () => stop.current?.(), [text]);
 
   const isSpeaking = state === 'speaking';
   const label = t(isSpeaking ? 'speech.stop' : 'speech.read');
