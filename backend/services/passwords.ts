@@ -3,8 +3,9 @@ import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 
-// A burst of sign-ins must leave a core, and some of Node's four worker threads, for other requests.
-const inTurn = pLimit(Math.min(2, Math.max(1, availableParallelism() - 1)));
+// A hash keeps a core busy. A burst of sign-ins must leave most of the machine, and of Node's four worker
+// threads, for other requests.
+const inTurn = pLimit(availableParallelism() >= 8 ? 2 : 1);
 
 // Keyboards differ in how they encode an accented letter.
 const normalized = (password: string): string => password.normalize('NFC');
