@@ -1,5 +1,5 @@
 import mongoose, { model, Schema } from 'mongoose';
-import { database } from './database';
+import { database, idsStarting } from './database';
 
 /** Says which GridFS file is the photo, so that of two uploads at once exactly one counts. */
 export interface PhotoDoc {
@@ -30,10 +30,7 @@ const bucket = (): mongoose.mongo.GridFSBucket =>
 const files = (): mongoose.mongo.Collection<{ _id: string }> => database().collection(`${BUCKET}.files`);
 const chunks = (): mongoose.mongo.Collection => database().collection(`${BUCKET}.chunks`);
 
-export const idsUnder = (prefix: string): { $gte: string; $lt: string } => ({
-  $gte: `${prefix}/`,
-  $lt: `${prefix}/~`,
-});
+export const idsUnder = (prefix: string): ReturnType<typeof idsStarting> => idsStarting(`${prefix}/`);
 
 export const photoFiles = {
   /** The driver makes these only for an empty bucket, which a restored one is not. */

@@ -31,6 +31,11 @@ export function collectionOf<Doc extends { _id: string }>(model: Model<Doc>): mo
   return database().collection<Doc>(model.collection.name);
 }
 
+/** The index range of the ids that start with `prefix`. No id holds a character after `~`. */
+export function idsStarting(prefix: string): { $gte: string; $lt: string } {
+  return { $gte: prefix, $lt: `${prefix}~` };
+}
+
 /** `work` runs again after a write conflict or a failover, so it must have no other effects. */
 export function inTransaction<T>(work: (session: Transaction) => Promise<T>): Promise<T> {
   return mongoose.connection

@@ -8,7 +8,7 @@ import {
   type RecordKind,
   type SyncedRecord,
 } from '@home-safety/domain';
-import { collectionOf, inTransaction, type Transaction } from '../models/database';
+import { collectionOf, idsStarting, inTransaction, type Transaction } from '../models/database';
 import { RevisionCounter } from '../models/RevisionCounter';
 import { StoredRecord, type StoredRecordDoc } from '../models/StoredRecord';
 
@@ -118,10 +118,8 @@ export async function readRecords<V extends Groups>(
   kind: RecordKind<V>,
   { idPrefix = '', session }: { idPrefix?: string; session?: Transaction } = {},
 ): Promise<SyncedRecord<V>[]> {
-  const from = keyOf(owner, kind, idPrefix);
-  const docs = await StoredRecord.find({ owner, _id: { $gte: from, $lt: `${from}~` } }, 'json', { session })
-    .hint('_id_')
-    .lean();
+  const _id = idsStarting(keyOf(owner, kind, idPrefix));
+  const docs = await StoredRecord.find({ owner, _id }, 'json', { session }).hint('_id_').lean();
   return docs.map((doc) => JSON.parse(doc.json) as SyncedRecord<V>);
 }
 
@@ -129,13 +127,11 @@ export async function readRecords<V extends Groups>(
 export async function purgeRecords(
   owner: string,
   kind: AnyKind,
-  ids: readonly string[],
+  idEnding: RegExp,
   session?: Transaction,
 ): Promise<void> {
-  await StoredRecord.deleteMany(
-    { owner, _id: { $in: ids.map((id) => keyOf(owner, kind, id)) } },
-    { session },
-  );
+  const _id = { ...idsStarting(keyOf(owner, kind, '')), $regex: idEnding };
+  await collectionOf(StoredRecord).deleteMany({ owner, _id }, { session, hint: '_id_' });
 }
 
 export async function eraseRecords(owner: string): Promise<void> {

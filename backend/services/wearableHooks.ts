@@ -1,11 +1,14 @@
-import { wellnessKind } from '@home-safety/domain';
+import { WEARABLE_BRANDS, wellnessKind } from '@home-safety/domain';
 import { ConsentRequest } from '../models/ConsentRequest';
 import type { Transaction } from '../models/database';
 import { WearableLink } from '../models/WearableLink';
 import type { AccountHooks } from './accountHooks';
-import { purgeRecords, readRecords } from './records';
+import { purgeRecords } from './records';
 import { revokedAt } from './revocations';
 import { revokeAtBrand } from './wearableLinks';
+
+/** A brand's entry ends in its name. Matching that needs only the index, however many years there are. */
+const SYNCED_ID = new RegExp(`\\.(${WEARABLE_BRANDS.join('|')})$`);
 
 async function forgetLinks(owner: string, session?: Transaction): Promise<void> {
   await WearableLink.deleteMany({ owner }, { session });
@@ -21,9 +24,7 @@ export const wearableHooks: AccountHooks = {
   /** Wearable data goes at once, not with the later erasure: Oura's terms are quoted as allowing 72 hours. */
   async onLock({ userId, session }) {
     await forgetLinks(userId, session);
-    const entries = await readRecords(userId, wellnessKind, { session });
-    const synced = entries.filter(({ values }) => values.source === 'wearable').map(({ id }) => id);
-    await purgeRecords(userId, wellnessKind, synced, session);
+    await purgeRecords(userId, wellnessKind, SYNCED_ID, session);
   },
 
   onErase: (userId) => forgetLinks(userId),
