@@ -5,6 +5,8 @@ import { Refusal } from '../services/refusal';
 
 export const notFound = (): Refusal => new Refusal(404, 'not_found', "We couldn't find that.");
 
+export const tooLarge = (): Refusal => new Refusal(413, 'too_large', 'That is too large to send.');
+
 export const unavailable = (): Refusal =>
   new Refusal(503, 'unavailable', "We're busy right now. Please try again in a moment.");
 
@@ -27,7 +29,7 @@ function refusalFor(error: unknown): Refusal {
   // Express and its body parser mark a request that they cannot read with a 4xx status.
   if (!isAxiosError && status !== undefined && status < 500) {
     if (status === 404) return notFound();
-    if (status === 413) return new Refusal(413, 'too_large', 'That is too large to send.');
+    if (status === 413) return tooLarge();
     return new Refusal(400, 'unreadable', "We couldn't read that request.");
   }
   if (name?.startsWith('Mongo')) return unavailable();

@@ -1,7 +1,8 @@
 import { fieldMessages } from '@home-safety/domain';
-import express, { type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { jsonBodyReader } from '../middleware/jsonBody';
 import { limiterFor, type RateLimit, WRITE_LIMIT } from '../middleware/rateLimits';
 import { run } from '../middleware/run';
 import { authorize } from '../services/access';
@@ -18,7 +19,7 @@ export function limitsOf(route: Route): readonly RateLimit[] {
 
 /** Session, input, rate limits, the access rule and the handler, in that order. */
 export function handlerFor(route: Route, context: Context): RequestHandler {
-  const readJson = express.json({ limit: route.maxBodyBytes ?? DEFAULT_BODY_BYTES });
+  const readJson = jsonBodyReader(route.maxBodyBytes ?? DEFAULT_BODY_BYTES);
   const limiters = limitsOf(route).map((limit) => limiterFor(limit, context));
   return async (req, res) => {
     const now = context.settings.clock();
@@ -28,7 +29,7 @@ export function handlerFor(route: Route, context: Context): RequestHandler {
       now,
       context,
       async readInput(caller) {
-        if (route.method !== 'get') await run(readJson, req, res);
+        if (route.method !== 'get') await readJson(req, res);
         const params = parse(route.params ?? nothing, req.params);
         const query = parse(route.query ?? nothing, req.query);
         const body = parse(route.body ?? nothing, req.body ?? {});

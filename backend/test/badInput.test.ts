@@ -3,6 +3,7 @@ import { sampleRecords } from '@home-safety/domain/src/samples';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { MAX_BODY_VALUES } from '../middleware/jsonBody';
 import { routes } from '../routes';
 import { DEFAULT_BODY_BYTES } from '../routes/serve';
 import { contents } from './support/contents';
@@ -26,6 +27,7 @@ const NEVER_VALID = [
   '[{"$regex":".*"}]',
   '{"__proto__":{"planEndsAt":1},"constructor":{"prototype":{}}}',
   '1e999',
+  `[${'[],'.repeat(10_000)}0]`,
   `${'['.repeat(20_000)}${']'.repeat(20_000)}`,
   `${'{"a":'.repeat(8000)}1${'}'.repeat(8000)}`,
 ];
@@ -124,6 +126,17 @@ describe.each(routes.map((route) => [`${route.method.toUpperCase()} ${route.path
     });
   },
 );
+
+test('a push of small size but very many values is refused whole', async () => {
+  const [medicine] = history.get('/medicines');
+  const withValues = (count) => ({
+    ...medicine,
+    values: { ...medicine.values, schedule: Array(count).fill(0) },
+  });
+  const send = async (count) => (await ruth.post('/medicines', { records: [withValues(count)] })).body;
+  expect(await send(MAX_BODY_VALUES - 100)).toMatchObject({ results: [{ stored: false }] });
+  expect(await send(MAX_BODY_VALUES)).toMatchObject({ error: { code: 'too_large' } });
+});
 
 test('an unknown route, and a body sent without a session, get the same error shape', async () => {
   expect((await ruth.get('/nothing-here')).body.error.code).toBe('not_found');
