@@ -30,6 +30,10 @@
         overflow: hidden;
         clip-path: inset(50%);
       }
+      [data-press-target]:not([aria-disabled]):active {
+        opacity: 0.7;
+        transform: scale(0.985);
+      }
       :focus-visible {
         outline-style: solid;
         outline-width: 3px;

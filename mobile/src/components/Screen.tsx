@@ -59,13 +59,19 @@ export interface ListScreenProps<Item> extends FrameProps, Pick<FlatListProps<It
   children?: ReactNode;
   /** In place of the items when there are none. */
   empty?: ReactElement | null;
+  /** How many items fill the screen, where that is fewer than six. */
+  itemsInView?: number;
   /** After the last item. */
   after?: ReactNode;
 }
 
+/** The one in view, and two each way. */
+const SCREENS_DRAWN = 5;
+
 /** A screen for a long list, which draws only the items near the view. */
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
-  const { items, keyOf, renderItem, children, empty, after, onEndReached, extraData, ...frame } = props;
+  const { items, keyOf, renderItem, children, empty, after, onEndReached, extraData, itemsInView, ...frame } =
+    props;
   const list = useRef<FlatList<Item>>(null);
   const scrollTo = useCallback(
     (offset: number) => list.current?.scrollToOffset({ offset, animated: false }),
@@ -82,6 +88,9 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
           {...scrollProps}
           data={items}
           extraData={extraData}
+          initialNumToRender={itemsInView ?? 6}
+          maxToRenderPerBatch={itemsInView ?? 6}
+          windowSize={SCREENS_DRAWN}
           keyExtractor={keyOf}
           renderItem={({ item, index }) => renderItem(item, index)}
           onEndReached={onEndReached}

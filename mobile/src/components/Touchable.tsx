@@ -1,13 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../context/ThemeContext';
+import { PressTarget } from './PressTarget';
 import { acceptTap } from './tapGuard';
 
 /** When it returns a promise, the control ignores presses until that settles. */
@@ -43,15 +37,8 @@ export function Touchable(props: TouchableProps): ReactElement {
     });
   };
 
-  // react-native-web presses only buttons with the space bar, and links with no key at all.
-  const pressByKey = (event: { nativeEvent: { key: string }; preventDefault: () => void }): void => {
-    if (disabled || event.nativeEvent.key !== (role === 'link' ? 'Enter' : ' ')) return;
-    event.preventDefault();
-    press();
-  };
-
   return (
-    <Pressable
+    <PressTarget
       role={role}
       aria-label={name}
       aria-checked={checked}
@@ -60,19 +47,14 @@ export function Touchable(props: TouchableProps): ReactElement {
       disabled={disabled}
       testID={testID}
       onPress={press}
-      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressByKey })}
-      style={({ pressed }) => [styles.target, style, pressed && states.pressed, disabled && states.disabled]}
+      style={[styles.target, style, disabled && styles.disabled]}
     >
       {children}
-    </Pressable>
+    </PressTarget>
   );
 }
 
 const useStyles = makeStyles(({ target, colors }) => ({
   target: { minHeight: target.regular, minWidth: target.regular, outlineColor: colors.text },
-}));
-
-const states = StyleSheet.create({
-  pressed: { opacity: 0.7, transform: [{ scale: 0.985 }] },
   disabled: { opacity: 0.45 },
-});
+}));

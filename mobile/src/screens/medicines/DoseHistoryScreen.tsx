@@ -25,6 +25,7 @@ export function DoseHistoryScreen(): ReactElement {
       title={t('medicines.history.title')}
       subtitle={days.length > 0 ? t('medicines.history.hint') : undefined}
       items={days}
+      itemsInView={2}
       keyOf={({ day }) => day}
       empty={<NothingYet icon="calendar" title={t('medicines.history.empty')} />}
       renderItem={({ day, doses }) => {
