@@ -158,7 +158,7 @@ test('the feed pages and reads offline, and a refused post can be readdressed', 
     await ruth.page
       .getByTestId('screen-scroll')
       .last()
-      .evaluate((list) => list.scrollTo({ top: list.scrollHeight }));
+      .evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(ruth.text('Post number 1.')).toBeVisible({ timeout: 500 });
   }).toPass();
   await expect(ruth.button('Show older posts')).toHaveCount(0);
