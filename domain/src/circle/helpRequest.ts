@@ -6,8 +6,8 @@ import { phoneMadeIdSchema, remarkSchema, requiredLine, requiredText, typedText 
 export const MAX_LIVE_REQUESTS = 30;
 export const CLOSED_REQUESTS_KEPT = 20;
 export const MAX_REQUEST_NOTES = 40;
-export const MAX_REQUEST_TITLE = 160;
-export const MAX_NOTE_LENGTH = 280;
+const MAX_REQUEST_TITLE = 160;
+const MAX_NOTE_LENGTH = 280;
 
 /** What a request is about, copied when it is sent: a fix, or a "Not sure" answer to take a look at. */
 export const helpSubjectSchema = z.strictObject({

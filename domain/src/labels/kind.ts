@@ -4,7 +4,7 @@ import { daySchema } from '../calendar';
 import { defineKind, editOf, type RecordEdit } from '../records';
 
 /** Leaves room under the 1 MB that one stored value may take. */
-export const MAX_LABEL_BYTES = 800_000;
+const MAX_LABEL_BYTES = 800_000;
 
 const setIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,63}$/);
 const productNameSchema = z.string().min(1).max(2000);

@@ -4,7 +4,7 @@ import { doseIdOf, type DoseLog, type Medicine, medicineIdOfDose, type MedicineR
 import { timesOn, timesUnder } from './schedule';
 
 /** A dose can be marked this long before its time without a question. */
-export const EARLY_MARK_MS = HOUR_MS;
+const EARLY_MARK_MS = HOUR_MS;
 
 /** After this long unmarked, a dose gets its follow-up and is only ever asked about. */
 export const FOLLOW_UP_MS = HOUR_MS;

@@ -54,7 +54,7 @@ export function medicineIdOfDose(doseId: string): string {
 }
 
 /** A shelf is one week of the log, named for its Sunday. */
-export function doseShelfOf(day: Day): string {
+function doseShelfOf(day: Day): string {
   return shiftDay(day, -weekdayOf(day));
 }
 

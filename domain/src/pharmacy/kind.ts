@@ -4,7 +4,7 @@ import { defineKind, editOf, type EntryOf, type RecordEdit } from '../records';
 import { type PhoneProblem, readPhone, toDialUri } from './phone';
 
 export const MAX_PHARMACIES = 20;
-export const MAX_PHARMACY_NAME_LENGTH = 80;
+const MAX_PHARMACY_NAME_LENGTH = 80;
 
 const nameSchema = z
   .string()

@@ -23,7 +23,7 @@ export type PhoneProblem =
 
 export type PhoneReading = { dialUri: string } | { problem: PhoneProblem };
 
-export const MAX_TYPED_PHONE_LENGTH = 120;
+const MAX_TYPED_PHONE_LENGTH = 120;
 
 /** The longest international number, after a prefix such as 011. */
 const MOST_DIGITS = 18;

@@ -2,7 +2,7 @@ import { DAY_MS } from '../calendar';
 import { remembered } from '../remembered';
 import type { FixEntry } from './kinds';
 
-export const FIX_UNDO_MS = DAY_MS;
+const FIX_UNDO_MS = DAY_MS;
 
 /** `replaced` arises only from a merge: one device reopened a fix while another found the hazard anew. */
 export type FixStatus = 'open' | 'done' | 'dismissed' | 'replaced';

@@ -17,9 +17,9 @@ export type RoomType = (typeof ROOM_TYPES)[number];
 export const ANSWER_VALUES = ['yes', 'no', 'unsure'] as const;
 export type AnswerValue = (typeof ANSWER_VALUES)[number];
 
-export const MAX_ROOM_LABEL = 40;
-export const MAX_FIX_TITLE = 120;
-export const MAX_ORDERED_FIXES = 2000;
+const MAX_ROOM_LABEL = 40;
+const MAX_FIX_TITLE = 120;
+const MAX_ORDERED_FIXES = 2000;
 export const FIX_ORDER_ID = 'plan';
 
 export const roomLabelSchema = z
@@ -132,7 +132,6 @@ export type RoomEntry = EntryOf<typeof roomKind>;
 export type CheckEntry = EntryOf<typeof checkKind>;
 export type AnswerEntry = EntryOf<typeof answerKind>;
 export type FixEntry = EntryOf<typeof fixKind>;
-export type FixOrderEntry = EntryOf<typeof fixOrderKind>;
 
 /** What the safety rules read. `answers` need hold only the checks that a rule is asked about. */
 export interface SafetyRecords {

@@ -5,7 +5,7 @@ import { readFixes } from './fixes';
 import type { CheckEntry, SafetyRecords } from './kinds';
 import { allRooms, type Room } from './rooms';
 
-export const RECHECK_AFTER_DAYS = 182;
+const RECHECK_AFTER_DAYS = 182;
 
 export interface RoomOverview {
   room: Room;

@@ -3,19 +3,15 @@ import { feedFeature } from './feed/feature';
 import { helpFeature } from './help/feature';
 import { labelsFeature } from './labels/feature';
 import { medicinesFeature } from './medicines/feature';
-import { pharmacyFeature } from './pharmacy/feature';
 import { photosFeature } from './photos/feature';
 import { remindersFeature } from './reminders/feature';
-import { safetyFeature } from './safety/feature';
 import { wellnessFeature } from './wellness/feature';
 import type { StoreFeature } from './types';
 
 /** In the order that they send: a photo goes before the post or request that shows it. */
 export const features: readonly StoreFeature[] = [
   photosFeature,
-  safetyFeature,
   labelsFeature,
-  pharmacyFeature,
   medicinesFeature,
   remindersFeature,
   wellnessFeature,

@@ -4,7 +4,7 @@ import { storage } from '../device/storage';
 import { readSaved } from './savedValues';
 
 /** The form of everything that this release stores on a phone. Raise it together with a migration. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 export type SavedSlice = Record<string, unknown>;
 

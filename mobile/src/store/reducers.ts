@@ -1,12 +1,8 @@
 import { circleReducers } from './circle/feature';
 import { feedReducers } from './feed/feature';
 import { helpReducers } from './help/feature';
-import { labelsReducers } from './labels/feature';
-import { medicinesReducers } from './medicines/feature';
-import { pharmacyReducers } from './pharmacy/feature';
 import { photosReducers } from './photos/feature';
 import { remindersReducers } from './reminders/feature';
-import { safetyReducers } from './safety/feature';
 import { wellnessReducers } from './wellness/feature';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { recordsReducer } from './records/recordsSlice';
@@ -25,11 +21,7 @@ export const reducers = {
   ...circleReducers,
   ...feedReducers,
   ...helpReducers,
-  ...labelsReducers,
-  ...medicinesReducers,
-  ...pharmacyReducers,
   ...photosReducers,
   ...remindersReducers,
-  ...safetyReducers,
   ...wellnessReducers,
 };

@@ -1,4 +1,4 @@
-export const SMALLEST_TEXT = 20;
+const SMALLEST_TEXT = 20;
 export const BOOST = 1.2;
 
 export type TypeRole = 'body' | 'heading' | 'subtitle' | 'title';

@@ -18,7 +18,7 @@ export function shortDay(day: Day): string {
 }
 
 /** "Wednesday" */
-export function weekdayName(day: Day): string {
+function weekdayName(day: Day): string {
   return format(startOf(day), 'EEEE');
 }
 

@@ -1,8 +1,6 @@
 import { eraseSharedPdfs } from '../../device/printing';
 import type { StoreFeature } from '../types';
 
-export const labelsReducers = {};
-
 export const labelsFeature: StoreFeature = {
   erase: () => () => Promise.resolve().then(eraseSharedPdfs),
 };

@@ -4,8 +4,6 @@ import { afterPaint } from '../afterPaint';
 import type { AppStore, StoreFeature } from '../types';
 import { closePastDays } from './thunks';
 
-export const medicinesReducers = {};
-
 function closeEachDay(store: AppStore): () => void {
   let closedBefore: Day | undefined;
   const check = (): void => {

@@ -33,13 +33,6 @@ export function selectRecords<V extends Groups>(state: HasRecords, kind: RecordK
   return keptOfKind(shelvesOf(state, kind)) as Entry<V>[];
 }
 
-export function selectRecordsWithRemoved<V extends Groups>(
-  state: HasRecords,
-  kind: RecordKind<V>,
-): readonly Entry<WithTombstone<V>>[] {
-  return allOfKind(shelvesOf(state, kind)) as Entry<WithTombstone<V>>[];
-}
-
 export function selectShelf<V extends Groups>(
   state: HasRecords,
   kind: RecordKind<V>,
@@ -56,10 +49,3 @@ export function selectRecord<V extends Groups>(
   const record = shelvesOf(state, kind).get(kind.shelfOf(id))?.get(id);
   return record && !record.values.removed ? (entryOf(record) as Entry<V>) : undefined;
 }
-
-/** Every shelf of a kind on this phone, read or not. */
-export function selectShelfNames(state: HasRecords, kind: { name: string }): readonly string[] {
-  return namesOf(shelvesOf(state, kind));
-}
-
-const namesOf = remembered((shelves: KindShelves) => [...shelves.keys()].sort());

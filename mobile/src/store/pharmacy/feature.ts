@@ -1,5 +1,0 @@
-import type { StoreFeature } from '../types';
-
-export const pharmacyReducers = {};
-
-export const pharmacyFeature: StoreFeature = {};

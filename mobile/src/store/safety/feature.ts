@@ -1,5 +1,0 @@
-import type { StoreFeature } from '../types';
-
-export const safetyReducers = {};
-
-export const safetyFeature: StoreFeature = {};
