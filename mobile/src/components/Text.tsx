@@ -91,7 +91,9 @@ export function Heading({ kind = 'card', style, ...rest }: HeadingProps): ReactE
 export function Quote({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.quote}>{typeof children === 'string' ? <Text>{children}</Text> : children}</View>
+    <View testID="quote" style={styles.quote}>
+      {typeof children === 'string' ? <Text>{children}</Text> : children}
+    </View>
   );
 }
 

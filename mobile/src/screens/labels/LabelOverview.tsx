@@ -6,7 +6,7 @@ import {
   overviewOf,
 } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import {
   Card,
   Heading,
@@ -47,7 +47,7 @@ interface LabelOverviewProps {
 export function LabelOverview({ medicineId, notes, children }: LabelOverviewProps): ReactElement {
   const navigation = useNavigation();
   const { open, folded } = overviewOf(notes);
-  // All that follows the first section starts below the screen's edge, so it is drawn a moment later.
+  // All that follows the first quoted words starts below the screen's edge, so it is drawn a moment later.
   const drawsAll = !useIsFirstFrame();
   const contents =
     nameKey(notes.ingredients.join()) === nameKey(notes.product) ? '' : ingredientsInWords(notes);
@@ -65,7 +65,7 @@ export function LabelOverview({ medicineId, notes, children }: LabelOverviewProp
         <Tag tone="red" icon={ICONS.boxedWarning} label={t('labels.notes.hasBoxedWarning')} />
       )}
       {(drawsAll ? open : open.slice(0, 1)).map((topic) => (
-        <TopicCard key={topic.name} medicineId={medicineId} topic={topic} />
+        <TopicCard key={topic.name} medicineId={medicineId} topic={topic} drawsAll={drawsAll} />
       ))}
       {drawsAll && folded.length > 0 && (
         <RowGroup>
@@ -84,7 +84,13 @@ export function LabelOverview({ medicineId, notes, children }: LabelOverviewProp
   );
 }
 
-const TopicCard = memo(function TopicCard({ medicineId, topic }: { medicineId: string; topic: OpenTopic }) {
+interface TopicCardProps {
+  medicineId: string;
+  topic: OpenTopic;
+  drawsAll: boolean;
+}
+
+function TopicCard({ medicineId, topic, drawsAll }: TopicCardProps): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const title = t(`labels.topic.${topic.name}`);
@@ -99,16 +105,16 @@ const TopicCard = memo(function TopicCard({ medicineId, topic }: { medicineId: s
         </Stack>
       </Inline>
       <Passages passages={topic.passages} />
-      {!topic.isWhole && (
+      {drawsAll && !topic.isWhole && (
         <KeepReading
           name={title}
           onPress={() => navigation.navigate('LabelTopic', { medicineId, topic: topic.name })}
         />
       )}
-      <ReadAloud variant="primary" name={title} text={topic.texts.join('\n')} />
+      {drawsAll && <ReadAloud variant="primary" name={title} text={topic.texts.join('\n')} />}
     </Card>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   boxed: { borderWidth: 3, borderColor: colors.tones.red.ink },

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { removeMedicine, selectMedicineRecords } from '../../store/medicines';
-import { useNow } from '../../utils';
+import { useIsFirstFrame, useNow } from '../../utils';
 import { MedicineLabel } from '../labels/MedicineLabel';
 import { CallPharmacyButton } from '../pharmacy/CallPharmacyButton';
 import { MedicineGone } from './MedicineGone';
@@ -18,6 +18,7 @@ export function MedicineScreen({ route, navigation }: ScreenProps<'Medicine'>): 
   const confirm = useConfirm();
   const { medicines, logs } = useAppSelector(selectMedicineRecords);
   const now = useNow();
+  const isFirstFrame = useIsFirstFrame();
   const medicine = medicines.find(({ id }) => id === medicineId);
   if (!medicine) return <MedicineGone />;
   const { identity, doseText, schedule, prescriptionNumber } = medicine;
@@ -57,7 +58,9 @@ export function MedicineScreen({ route, navigation }: ScreenProps<'Medicine'>): 
         />
       </Card>
       <MedicineLabel medicineId={medicineId} label={identity.label} />
-      <Button variant="danger" icon="trash-2" label={t('medicines.delete')} onPress={remove} />
+      {!isFirstFrame && (
+        <Button variant="danger" icon="trash-2" label={t('medicines.delete')} onPress={remove} />
+      )}
     </Screen>
   );
 }
