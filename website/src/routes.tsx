@@ -5,6 +5,7 @@ import { Layout } from './components';
 import { ChangePasswordPage } from './pages/ChangePasswordPage';
 import { DeletionPage } from './pages/DeletionPage';
 import { FrontPage } from './pages/FrontPage';
+import { InviteCodePage } from './pages/InviteCodePage';
 import { JoinPage, loadInvite } from './pages/JoinPage';
 import { LoadingPage, NotFoundPage, ProblemPage } from './pages/problemPages';
 import { ResetPasswordPage } from './pages/ResetPasswordPage';
@@ -26,6 +27,7 @@ export const routes: RouteObject[] = [
           { path: '/', Component: FrontPage, loader: fetchAccount },
           { path: '/sign-up', Component: SignUpPage },
           { path: '/sign-in', Component: SignInPage },
+          { path: '/join', Component: InviteCodePage },
           { path: '/join/:code', Component: JoinPage, loader: loadInvite },
           { path: '/reset', Component: ResetPasswordPage },
           { path: '/password', Component: ChangePasswordPage, loader: accountOrSignIn },

@@ -19,6 +19,7 @@ test('Acceptance check 10: an invite accepted on a second device shows only addr
   await ruth.tap(ruth.role('radio', 'Family'));
   await ruth.press('Make the invite');
   const code = await ruth.page.getByTestId('invite-code').innerText();
+  await expect(ruth.field('Invite link')).toHaveValue(new RegExp(`^\\S+/join/${code.replace('-', '')}$`));
   await ruth.audit('invite-code');
   await ruth.tap('Send the invite');
   await expect.poll(() => ruth.handed.shared[0]?.text).toContain(`/join/${code.replace('-', '')}`);

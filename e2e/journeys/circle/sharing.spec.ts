@@ -52,6 +52,7 @@ test('Acceptance check 9: an offline check-in reaches the server, and the feed o
   await ruth.audit('preview-check-in');
   await ruth.button('Send').dblclick();
   await expect(ruth.text(OFFLINE)).toHaveCount(1);
+  await expect(ruth.text(/You're offline|Nothing shared yet/)).toHaveCount(1);
   await ruth.audit('feed-waiting');
   await ruth.restart();
   await ruth.goOnline();
@@ -71,7 +72,7 @@ test('Acceptance check 9: an offline check-in reaches the server, and the feed o
 
   await ruth.press(/^Circle feed/);
   await expect(posts(ruth)).toHaveText([/To Sam.*Well done!/]);
-  await ruth.press(/^Open/);
+  await ruth.press(/^See the post/);
   await ruth.press('Take this post back');
   await ruth.press(dialogButton(ruth, 'Take it back'));
   await expect(ruth.heading('Nothing shared yet')).toBeVisible();
@@ -139,6 +140,34 @@ test('a summary, a photo and a location go to the chosen people', async ({ openP
   await sam.audit('shared-summary');
 });
 
+test('a location that waited over 15 minutes is sent only once it is confirmed again', async ({
+  openPhone,
+  member,
+  accounts,
+}) => {
+  await accounts.helper(member, 'Sam');
+  const now = Date.now();
+  const geolocation = { latitude: 40.7128, longitude: -74.006, accuracy: 20 };
+  const ruth = await openPhone({ account: member, now, permissions: ['geolocation'], geolocation });
+  await ruth.press('Sam');
+  await ruth.tap(ruth.role('switch', 'Can be sent my location: Sam'));
+  await expect(ruth.role('switch', 'Can be sent my location: Sam')).toBeChecked();
+  await ruth.press('Back');
+  await ruth.press(/^Circle feed/);
+  await ruth.goOffline();
+  await startSharing(ruth, /^Location/);
+  await ruth.press('Find my location');
+  await previewAndSend(ruth);
+  await expect(ruth.text(OFFLINE)).toBeVisible();
+  await ruth.advanceTo(now + 20 * 60_000);
+  await ruth.goOnline();
+  await expect(ruth.text('This location is more than 15 minutes old.')).toBeVisible();
+  await ruth.audit('feed-old-location');
+  expect(await feedOf(member)).toEqual([]);
+  await ruth.press('Send it anyway: Location');
+  await expect.poll(() => feedOf(member)).toMatchObject([{ content: { type: 'location' } }]);
+});
+
 test('the feed pages and reads offline, and a refused post can be readdressed', async ({
   openPhone,
   member,
@@ -179,5 +208,5 @@ test('the feed pages and reads offline, and a refused post can be readdressed', 
   await expect(ruth.field('Add a few words (optional)')).toHaveValue('Nearly there');
   await ruth.role('checkbox', 'Lena').press('Space');
   await previewAndSend(ruth);
-  await expect(posts(ruth).first()).toContainText(/Nearly there.*To Lena/);
+  await expect(posts(ruth).first()).toContainText(/To Lena.*Nearly there/);
 });

@@ -121,3 +121,23 @@ test('the board holds still while others act, and the slower helper is told who 
   await expect(sam.text(/^Offline\. Updated/)).toBeVisible();
   await expect(groceries).toBeVisible();
 });
+
+test('at large text, a claim under a long name moves nothing below it', async ({
+  openPhone,
+  member,
+  accounts,
+}) => {
+  const helper = await accounts.helper(member, 'Sam');
+  const other = await accounts.helper(member, 'Maria Guadalupe de la Cruz');
+  const ride = await ask(member, 'A ride', { neededBy: inDays(2) });
+  await ask(member, 'Help with groceries');
+  const sam = await openPhone({ account: helper, large: true });
+  await sam.press(/^Help board/);
+  await sam.auditIfNew();
+  const groceries = sam.button('I can help: Help with groceries');
+  const place = await groceries.boundingBox();
+  await ride(other, 'claim');
+  await expect(sam.button(/^A ride\. Claimed by Maria/)).toContainText('Claimed by Maria');
+  await expect(sam.button('I can help: A ride')).toBeDisabled();
+  expect(await groceries.boundingBox()).toEqual(place);
+});

@@ -33,7 +33,13 @@ test('A helper signs up from an invite link, and later joins more circles', asyn
   await expect(site.text('already been used')).toBeVisible();
   await site.audit('website-invite-used');
 
-  await site.page.goto(await invitePath(walter, 'Sam'));
+  await site.page.goto('/join');
+  await site.field('Invite code').fill('aaaa aaaa');
+  await site.press('Find my invite');
+  await expect(site.text("We can't find that invite.")).toBeVisible();
+  await site.audit('website-invite-code');
+  await site.field('Invite code').fill((await invitePath(walter, 'Sam')).slice(-8).toLowerCase());
+  await site.press('Find my invite');
   await site.tap('Join the circle');
   await expect(site.heading("You are in Walter's circle")).toBeVisible();
 
@@ -54,6 +60,6 @@ test('A helper signs up from an invite link, and later joins more circles', asyn
   await expect(site.text('Covered as a helper')).toBeVisible();
   await site.audit('website-covered');
 
-  await site.page.goto('/join');
+  await site.page.goto('/nowhere');
   await expect(site.heading("We can't find that page")).toBeVisible();
 });

@@ -7,7 +7,6 @@ export type FieldHandle = TextInput;
 
 export interface FieldProps extends FieldWords, Omit<TextInputProps, 'style' | 'placeholder'> {
   value: string;
-  onChangeText: (text: string) => void;
   ref?: Ref<FieldHandle>;
 }
 

@@ -26,8 +26,16 @@ export const english = {
   'welcome.medicinesDetail': 'Get gentle reminders, and call your pharmacy with one tap.',
   'welcome.circle': 'Let people help',
   'welcome.circleDetail': 'Invite family and friends. You choose what they see.',
-  'welcome.invited':
-    'Were you invited to help someone? Open the link they sent you. You will not need a plan.',
+
+  'invited.heading': 'Invited to help someone?',
+  'invited.detail': 'Open the link they sent you, or type their code. You will not need a plan.',
+  'invited.haveCode': 'I have an invite code',
+
+  'inviteCode.title': 'Join a circle',
+  'inviteCode.lead': 'Type the code from the person who invited you.',
+  'inviteCode.field': 'Invite code',
+  'inviteCode.hint': 'It has 8 letters and numbers.',
+  'inviteCode.submit': 'Find my invite',
 
   'signUp.title': 'Make an account',
   'signUp.submit': 'Make my account',
@@ -51,7 +59,7 @@ export const english = {
   'plan.coveredDetail':
     'The plan of the person you help covers you. You only need a code to check your own home.',
   'plan.ended': 'Your plan ended on {date}. Your records are kept. Type a new code to go on.',
-  'plan.noneDetail': 'Type the plan code you were given to start.',
+  'plan.noneDetail': 'Type your plan code to start. If you have none, ask the people who run this service.',
   'plan.code': 'Plan code',
   'plan.codeHint': 'It looks like ABCD-EFGH-JKMN.',
   'plan.start': 'Start my plan',
@@ -97,6 +105,7 @@ export const english = {
   'join.needAccount': 'I need to make an account',
   'join.notMe': 'Use a different account',
   'join.doneTitle': "You are in {owner}'s circle",
+  'join.done': 'Look in now and then. What {owner} asks for or shares will be waiting in the app.',
   'join.refusedTitle': "This invite can't be used",
   'join.alreadyJoined': 'If you have already joined, you can go straight to the app.',
 

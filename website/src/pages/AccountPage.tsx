@@ -5,6 +5,7 @@ import { useRevalidator } from 'react-router';
 import { signOut } from '../api/account';
 import { Button, LinkButton, Page } from '../components';
 import { t } from '../i18n';
+import { InvitedCard } from './InvitedCard';
 import { OpenAppCard } from './OpenAppCard';
 import { PlanCard } from './PlanCard';
 
@@ -14,7 +15,7 @@ export function AccountPage({ account }: { account: AccountView }): ReactElement
   return (
     <Page title={t('account.title', { name: displayName })} lead={t('account.signedInAs', { email })}>
       <PlanCard account={account} onChanged={revalidate} />
-      {account.planActive && <OpenAppCard />}
+      {account.planActive ? <OpenAppCard /> : <InvitedCard />}
       <section className="card">
         <h2>{t('account.heading')}</h2>
         <LinkButton to="/password" label={t('password.title')} icon={Lock} variant="outline" />

@@ -52,7 +52,7 @@ function Invitation({ code, invite, account }: OpenInvite): ReactElement {
 
   if (step === 'joined')
     return (
-      <Page title={t('join.doneTitle', names)}>
+      <Page title={t('join.doneTitle', names)} lead={t('join.done', names)}>
         <OpenAppCard />
       </Page>
     );

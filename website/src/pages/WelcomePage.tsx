@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Clock, Home, LogIn, UserPlus, Users } from 'react-feather';
 import { LinkButton, Page } from '../components';
 import { t } from '../i18n';
+import { InvitedCard } from './InvitedCard';
 import { OpenAppCard } from './OpenAppCard';
 
 const POINTS = [
@@ -15,6 +16,7 @@ export function WelcomePage(): ReactElement {
     <Page title={t('welcome.title')} lead={t('welcome.lead')}>
       <LinkButton to="/sign-up" label={t('signUp.title')} icon={UserPlus} />
       <LinkButton to="/sign-in" label={t('signIn.title')} icon={LogIn} variant="outline" />
+      <InvitedCard />
       <div className="card">
         {POINTS.map(([point, Glyph]) => (
           <div key={point} className="inline">
@@ -27,7 +29,6 @@ export function WelcomePage(): ReactElement {
             </div>
           </div>
         ))}
-        <p>{t('welcome.invited')}</p>
       </div>
       <OpenAppCard variant="outline" />
     </Page>

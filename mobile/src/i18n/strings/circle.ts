@@ -2,7 +2,7 @@ export const circleStrings = {
   'people.yours': 'Your circle',
   'people.title': 'Circle',
   'people.whoIsIn': "People in {name}'s circle",
-  'people.count': '{count} of {most} people',
+  'people.count': '{count} joined. There is room for {most} in all.',
   'people.see': 'See your circle',
   'people.prompt': 'Invite family or friends you trust.',
   'people.invitesOut': {
@@ -50,7 +50,8 @@ export const circleStrings = {
   'invite.cancel.done': "{name}'s invite was canceled.",
   'invite.code': 'Invite code',
   'invite.link': 'Invite link',
-  'invite.notSent': '{name} has not been told yet. Send the invite, or read them the code.',
+  'invite.next': '{name} needs this invite to join. Send it in a message, or read out the code.',
+  'invite.whereToType': 'They type it at {site}',
   'invite.until': 'It works once, until {day}.',
   'invite.send': 'Send the invite',
   'invite.message':
@@ -87,7 +88,7 @@ export const circleStrings = {
   'post.to': 'To {names}',
   'post.toNobody': 'Nobody who got this is still in your circle.',
   'post.named': '{action}: {type}, {when}',
-  'post.open': 'Open',
+  'post.open': 'See the post',
   'post.openSummary': 'See the summary',
   'post.reply': 'Reply',
   'post.replies': { one: '1 reply', other: '{count} replies' },
@@ -117,7 +118,7 @@ export const circleStrings = {
   'post.summary.open': { one: '1 open fix', other: '{count} open fixes' },
   'post.summary.done': { one: '1 fix done', other: '{count} fixes done' },
   'post.summary.rooms': 'Rooms checked',
-  'post.summary.room': 'Checked {day}. {open}.',
+  'post.summary.room': 'Checked {day}',
   'post.summary.next': 'Still to fix',
   'post.summary.more': { one: 'And 1 more.', other: 'And {count} more.' },
 

@@ -3,7 +3,7 @@ export const wellnessStrings = {
   'score.dash': '–',
   'score.name': '{value} out of 100',
   'score.name.none': 'No score yet',
-  'score.none': 'Check in to start your day.',
+  'score.none': 'Check in to see your score.',
   'score.praise.any': 'Every small thing counts. Glad you are here.',
   'score.praise.steps': 'Nice work moving today.',
   'score.praise.sleep': 'Nice work keeping track of your rest.',

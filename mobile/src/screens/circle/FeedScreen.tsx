@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { Button, ListScreen, NothingYet, Notice } from '../../components';
 import { t } from '../../i18n';
-import { type CircleView, useWaiting } from '../../store/circle';
+import { type CircleView, useWaiting, type WaitingOf } from '../../store/circle';
 import { feedClosed, loadFeed, loadOlderPosts, selectOpenFeed, selectPosts } from '../../store/feed';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/sync';
@@ -31,6 +31,7 @@ function Feed({ circle }: { circle: CircleView }): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const posts = useAppSelector((state) => selectPosts(state, circleId));
   const feed = useAppSelector((state) => selectOpenFeed(state, circleId));
+  const waiting = useWaiting('post').filter((item) => item.circleId === circleId);
   const { attempt, isBusy, failure } = useAttempt();
 
   useEffect(() => {
@@ -41,6 +42,7 @@ function Feed({ circle }: { circle: CircleView }): ReactElement {
   const check = async (): Promise<void> => {
     if ((await attempt(loadFeed(circleId))).ok) announce(t('feed.checked'));
   };
+  const saysOffline = waiting.some(({ state }) => state === 'waiting');
   const emptyMessage = isMine ? t('feed.empty.mine') : t('feed.empty.theirs', { name });
   const updated = feed
     ? t('feed.updated', { ago: timeAgo(feed.loadedAt, now) })
@@ -57,7 +59,7 @@ function Feed({ circle }: { circle: CircleView }): ReactElement {
       keyOf={({ id }) => id}
       renderItem={(post) => <PostCard circleId={circleId} post={post} people={isMine ? people : undefined} />}
       empty={
-        posts ? (
+        posts && isOnline && waiting.length === 0 ? (
           <NothingYet icon="message-circle" title={t('feed.empty.title')} message={emptyMessage} />
         ) : null
       }
@@ -70,21 +72,21 @@ function Feed({ circle }: { circle: CircleView }): ReactElement {
         <Button variant="tinted" icon="refresh-cw" label={t('feed.check')} busy={isBusy} onPress={check} />
       )}
       {isOnline && failure && <Notice tone="red" message={failure} />}
-      {!isOnline && (
+      {!isOnline && !saysOffline && (
         <Notice
           tone="amber"
           icon="wifi-off"
           message={t(posts?.length ? 'feed.offline' : 'feed.offline.none')}
         />
       )}
-      {isMine && <WaitingPosts />}
+      <WaitingPosts waiting={waiting} />
     </ListScreen>
   );
 }
 
-function WaitingPosts(): ReactElement[] {
+function WaitingPosts({ waiting }: { waiting: WaitingOf<'post'>[] }): ReactElement[] {
   const navigation = useNavigation();
-  return useWaiting('post').map((item) => {
+  return waiting.map((item) => {
     const { type } = item.payload.content;
     return (
       <WaitingCard key={item.id} item={item} title={t(`post.type.${type}`)}>

@@ -1,11 +1,12 @@
 import { type CirclePerson, dayOf, formatInviteCode } from '@home-safety/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, Card, Notice, Screen, Stack, Text } from '../../components';
+import { Button, Card, Field, Notice, Screen, Stack, Text } from '../../components';
 import { shareText } from '../../device/shareSheet';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOwnCircle, useWaiting } from '../../store/circle';
 import { linkToJoin } from '../../store/feed';
+import { websiteName } from '../../store/session/selectors';
 import { longDay } from '../../utils';
 import { WaitingCard } from '../help/WaitingCard';
 
@@ -47,25 +48,20 @@ function InviteCode({ owner, name, invite }: InviteCodeProps): ReactElement {
 
   return (
     <>
-      <Text>{t('invite.notSent', { name })}</Text>
+      <Text>{t('invite.next', { name })}</Text>
+      <Button icon="send" label={t('invite.send')} onPress={send} />
+      {hasNoSheet && <Notice live tone="amber" message={t('invite.noShareSheet')} />}
       <Card>
         <Stack gap="xs">
           <Text color="quiet">{t('invite.code')}</Text>
           <Text selectable variant="title" color="brand" testID="invite-code">
             {code}
           </Text>
+          <Text color="quiet">{t('invite.whereToType', { site: websiteName() })}</Text>
         </Stack>
-        <Stack gap="xs">
-          <Text color="quiet">{t('invite.link')}</Text>
-          {/* The code gets a line of its own, so that it is never split. */}
-          <Text selectable testID="invite-link">
-            {link.replace('/join/', '/join/\n')}
-          </Text>
-        </Stack>
+        <Field readOnly multiline selectTextOnFocus label={t('invite.link')} value={link} />
         <Text color="quiet">{t('invite.until', { day })}</Text>
       </Card>
-      <Button icon="send" label={t('invite.send')} onPress={send} />
-      {hasNoSheet && <Notice live tone="amber" message={t('invite.noShareSheet')} />}
     </>
   );
 }

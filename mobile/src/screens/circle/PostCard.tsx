@@ -26,8 +26,8 @@ export const PostCard = memo(function PostCard({ circleId, post, people }: PostC
   return (
     <Card testID="post">
       <PostHeader type={content.type} detail={when} />
+      {people && <Text variant="strong">{audienceText(post.recipientIds, people)}</Text>}
       <PostBody brief circleId={circleId} content={content} body={body} />
-      {people && <Text color="quiet">{audienceText(post.recipientIds, people)}</Text>}
       {latest && (
         <>
           <Text variant="strong">{t('post.replies', { count: replies.length })}</Text>

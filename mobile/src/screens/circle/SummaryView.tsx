@@ -22,7 +22,7 @@ export function SummaryView({ summary, brief }: { summary: SafetySummary; brief?
         <>
           <Heading kind="section">{t('post.summary.next')}</Heading>
           {openFixes.map(({ title, room }, place) => (
-            <Entry key={place} title={title} detail={room} />
+            <Entry key={place} title={title} details={[room]} />
           ))}
           {unlisted > 0 && <Text>{t('post.summary.more', { count: unlisted })}</Text>}
         </>
@@ -34,10 +34,10 @@ export function SummaryView({ summary, brief }: { summary: SafetySummary; brief?
             <Entry
               key={place}
               title={room.name}
-              detail={t('post.summary.room', {
-                day: monthDay(room.checkedOn, day),
-                open: t('post.summary.open', { count: room.openCount }),
-              })}
+              details={[
+                t('post.summary.room', { day: monthDay(room.checkedOn, day) }),
+                t('post.summary.open', { count: room.openCount }),
+              ]}
             />
           ))}
         </>
@@ -46,11 +46,15 @@ export function SummaryView({ summary, brief }: { summary: SafetySummary; brief?
   );
 }
 
-function Entry({ title, detail }: { title: string; detail: string }): ReactElement {
+function Entry({ title, details }: { title: string; details: string[] }): ReactElement {
   return (
     <Stack gap="xs">
       <Text variant="strong">{title}</Text>
-      <Text color="quiet">{detail}</Text>
+      {details.map((detail) => (
+        <Text key={detail} color="quiet">
+          {detail}
+        </Text>
+      ))}
     </Stack>
   );
 }

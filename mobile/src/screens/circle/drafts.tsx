@@ -10,6 +10,7 @@ import { useCheckIn } from '../../store/wellness';
 import { useToday } from '../../utils';
 import { PhotoField } from '../photos';
 import { useSafetySummary } from '../safety/useSafetySummary';
+import { ReadingLines } from '../wellness/ReadingLines';
 import { Composer, type DraftProps } from './Composer';
 import { PlaceView } from './PlaceView';
 import { SummaryView } from './SummaryView';
@@ -25,6 +26,11 @@ export function CheckInDraft(props: DraftProps): ReactElement {
   return (
     <Composer {...props} content={checkIn && { type: 'checkin', day, readings: readingsOf(checkIn) }}>
       {!ready && <Loading />}
+      {checkIn && (
+        <Card>
+          <ReadingLines readings={checkIn} />
+        </Card>
+      )}
       {ready && !checkIn && (
         <NothingYet icon="smile" title={t('share.noCheckIn.title')} message={t('share.noCheckIn.message')}>
           <Button label={t('share.noCheckIn.go')} onPress={() => navigation.navigate('CheckIn')} />

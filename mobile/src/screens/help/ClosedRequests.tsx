@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import type { CircleView } from '../../store/circle';
 import { useNow } from '../../utils';
 import { progressLine } from './requestWords';
+import { ShowMoreRow } from './ShowMoreRow';
 import type { PlacedRequest } from './useSteadyBoard';
 import { useUserId } from './useUserId';
 
@@ -45,13 +46,7 @@ export function ClosedRequests({
           </Row>
         );
       })}
-      {hidden > 0 && (
-        <Row
-          title={t('help.showOlder', { count: hidden })}
-          expanded={false}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {hidden > 0 && <ShowMoreRow count={hidden} onPress={() => setShowsAll(true)} />}
     </RowGroup>
   );
 }

@@ -22,7 +22,10 @@ export function DayChoice({ value, onChange, ...words }: DayChoiceProps): ReactE
   const days = Array.from({ length: DAYS_A_PAGE }, (_, index) => {
     const ahead = page * DAYS_A_PAGE + index;
     const day = shiftDay(today, ahead);
-    return { value: day, label: ahead < 2 ? dayInWords(day, today) : format(startOf(day), 'EEEE, MMM d') };
+    return {
+      value: day,
+      label: ahead < 2 ? dayInWords(day, today) : format(startOf(day), 'EEEE, MMM\u00a0d'),
+    };
   });
   return (
     <Stack>

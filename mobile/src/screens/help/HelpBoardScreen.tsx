@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement, useState } from 'react';
-import { Button, Heading, Loading, NothingYet, useAnnouncement } from '../../components';
+import { Button, Heading, Loading, NothingYet, useAnnouncement, useTheme } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { type CircleView, useCircle, useWaiting } from '../../store/circle';
@@ -42,11 +42,12 @@ function Board({ circle }: { circle: CircleView }): ReactElement {
     showArrivals();
     setScrollKey(scrollKey + 1);
   };
-  const footer = circle.isMine ? (
-    <Button icon="plus" label={t('help.do.ask')} onPress={() => navigation.navigate('HelpPick')} />
-  ) : (
-    arrivals > 0 && <Button icon="bell" label={t('help.showNew', { count: arrivals })} onPress={showNew} />
-  );
+  const ask = <Button icon="plus" label={t('help.do.ask')} onPress={() => navigation.navigate('HelpPick')} />;
+  // At large text a footer follows the whole list, where nobody would look for the main action.
+  const asksFirst = useTheme().isLargeText && circle.isMine;
+  const footer = circle.isMine
+    ? !asksFirst && ask
+    : arrivals > 0 && <Button icon="bell" label={t('help.showNew', { count: arrivals })} onPress={showNew} />;
 
   return (
     <CircleScreen
@@ -56,6 +57,7 @@ function Board({ circle }: { circle: CircleView }): ReactElement {
       footer={footer}
       scrollKey={scrollKey}
     >
+      {asksFirst && ask}
       {waiting.map((item) => (
         <WaitingCard key={item.id} item={item} title={item.payload.title} />
       ))}

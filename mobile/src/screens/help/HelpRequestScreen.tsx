@@ -79,7 +79,7 @@ function Request({
   const tag = statusTag(request, userId);
   const progress = progressLine(request, userId, useNow());
   const isThanked = request.claim?.thanked && request.claim.userId === userId;
-  // Straight after sending, "Mark done" could be taken for "I am done here".
+  // Straight after sending, "Mark done" could be taken for "I am done here", and an empty note for one more step.
   const isJustAsked = opening === 'justAsked' && request.status === 'open';
   const offers = offersFor({ circle, request }, userId).filter((offer) => !isJustAsked || offer !== 'done');
   const [latestNoteId] = useState(request.notes.at(-1)?.id);
@@ -108,7 +108,9 @@ function Request({
         <Button key={offer} {...buttons[offer]} name={undefined} />
       ))}
       {failure && <Notice tone="amber" live message={failure} />}
-      <RequestNotes circle={circle} request={request} autoFocus={opening === 'toWrite'} />
+      {(!isJustAsked || request.notes.length > 0) && (
+        <RequestNotes circle={circle} request={request} autoFocus={opening === 'toWrite'} />
+      )}
     </>
   );
 }

@@ -8,9 +8,10 @@ import { newsSentence, selectHelpNews } from '../../store/help';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../utils';
 import { HomeCircleRow, HomeFeedRow } from '../circle/home';
-import { circleNote, PausedCircle } from './CircleScreen';
+import { PausedCircle } from './CircleScreen';
 import { openCountLine } from './HomeSwitcher';
 import { neededByLine, progressLine } from './requestWords';
+import { ShowMoreRow } from './ShowMoreRow';
 import { useUserId } from './useUserId';
 
 const NEWS_SHOWN_AT_FIRST = 3;
@@ -44,13 +45,7 @@ function News(): ReactElement | null {
             />
           );
         })}
-        {hidden > 0 && (
-          <Row
-            title={t('help.showOlder', { count: hidden })}
-            expanded={false}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
+        {hidden > 0 && <ShowMoreRow count={hidden} onPress={() => setShowsAll(true)} />}
       </RowGroup>
     </>
   );
@@ -113,7 +108,7 @@ export function HelperHome(): ReactElement {
   }
   return (
     <>
-      {circles.length === 1 && <Heading kind="section">{circleNote(circle) ?? ''}</Heading>}
+      <Heading kind="section">{t('help.circleOf', { name: circle.ownerName })}</Heading>
       {circle.paused && <PausedCircle circle={circle} />}
       <RowGroup>
         {!circle.paused && (

@@ -42,8 +42,7 @@ export function HomeSwitcher(): ReactElement | null {
   return (
     <RowGroup>
       <Row
-        title={titleOf(viewed)}
-        detail={t('help.home.switch')}
+        title={t('help.home.switch')}
         name={[t('help.home.switch'), t('help.home.viewing', { circle: titleOf(viewed) }), ...counts].join(
           '. ',
         )}
@@ -62,12 +61,14 @@ export function HomeSwitcher(): ReactElement | null {
         circles.map((circle) => (
           <Row
             key={circle.id}
-            icon={circle.id === viewed.id ? 'check' : circle.isMine ? 'home' : 'user'}
+            icon={circle.isMine ? 'home' : 'user'}
             tone={countOpenRequests(circle.requests) > 0 ? 'amber' : 'brand'}
             title={titleOf(circle)}
             detail={openCountLine(circle)}
             onPress={() => choose(circle)}
-          />
+          >
+            {circle.id === viewed.id && <Tag label={t('help.home.viewed')} icon="check" />}
+          </Row>
         ))}
       {isOpen && (
         <Row icon="plus" title={t('help.home.join')} onPress={() => navigation.navigate('CircleJoin')} />

@@ -100,7 +100,13 @@ export function RequestForm({
       <Card>
         <RequestBody
           ownerId={ownerId}
-          request={{ ...start, ...wording, photoKey: withPhoto ? start.photoKey : null }}
+          request={{
+            ...start,
+            ...wording,
+            title: wording.title.trim(),
+            details: wording.details.trim(),
+            photoKey: withPhoto ? start.photoKey : null,
+          }}
         />
       </Card>
     </>

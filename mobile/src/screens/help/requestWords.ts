@@ -5,7 +5,7 @@ import type { Tone } from '../../theme';
 import { dayInWords, longDay, monthDay, timeAgo } from '../../utils';
 
 /** A bare weekday could be last week's or next week's, so only the coming six days go without their date. */
-export function plainDay(day: Day, today: Day): string {
+function plainDay(day: Day, today: Day): string {
   const ahead = daysBetween(today, day);
   return ahead >= -1 && ahead < 7 ? dayInWords(day, today, { midSentence: true }) : longDay(day);
 }
@@ -32,7 +32,7 @@ export function neededByLine(neededBy: Day, today: Day): string {
   });
 }
 
-/** Where a request stands, in one line whatever its state, so that a card keeps its height as it changes. */
+/** Where a request stands, in one short line. */
 export function progressLine(request: HelpRequest, userId: string, now: number): string {
   const { claim, closedAt } = request;
   const today = dayOf(now);

@@ -39,7 +39,12 @@ export function HomeScore(): ReactNode {
         </Inline>
       )}
       {checkIn && <Tag tone="green" icon="check" label={t('checkIn.done')} />}
-      <Button icon="smile" label={t('checkIn.title')} onPress={() => navigation.navigate('CheckIn')} />
+      <Button
+        variant={checkIn ? 'outline' : 'primary'}
+        icon="smile"
+        label={t('checkIn.title')}
+        onPress={() => navigation.navigate('CheckIn')}
+      />
       {checkIn && hasCircle && (
         <Button
           variant="tinted"

@@ -11,7 +11,7 @@ import { useAppSelector } from '../hooks';
 import { saveRecords, selectShelf, useShelves } from '../records';
 import type { AppThunk, RootState } from '../types';
 
-export function selectCheckIn(state: RootState, day: Day): WellnessEntry | undefined {
+function selectCheckIn(state: RootState, day: Day): WellnessEntry | undefined {
   return checkInOn(selectShelf(state, wellnessKind, monthOf(day)), day);
 }
 
