@@ -94,7 +94,7 @@ export const ANY_ROOM: SafetyQuestion[] = [
   {
     id: 'unsteady-furniture',
     ask: 'Does any furniture wobble when you lean on it?',
-    why: 'It may give way just when you need it.',
+    why: 'Wobbly furniture may give way just when you need it.',
     fix: 'Have wobbly furniture fixed or taken out',
     steps: ['Do not lean on it for now.', 'Ask someone to tighten it, anchor it or take it away.'],
     doer: 'helper',

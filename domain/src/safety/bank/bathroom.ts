@@ -110,7 +110,7 @@ export const BATHROOM: SafetyQuestion[] = [
   {
     id: 'no-gfci',
     ask: 'Are outlets near water missing Test and Reset buttons?',
-    why: 'Those buttons show that the outlet cuts the power in a shock.',
+    why: 'An outlet with Test and Reset buttons cuts the power in a shock.',
     fix: 'Have the outlets near water protected',
     steps: [
       'Do not use those outlets for now.',

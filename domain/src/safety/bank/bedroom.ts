@@ -80,7 +80,7 @@ export const BEDROOM: SafetyQuestion[] = [
   {
     id: 'heating-pad-overnight',
     ask: 'Do you fall asleep with a heating pad on?',
-    why: 'It can burn your skin or start a fire while you sleep.',
+    why: 'A heating pad can burn your skin or start a fire while you sleep.',
     fix: 'Turn off the heating pad before you sleep',
     steps: ['Unplug it before you lie down for the night.', 'Think about a pad that shuts off by itself.'],
     doer: 'self',

@@ -46,7 +46,7 @@ export const ENTRY: SafetyQuestion[] = [
   {
     id: 'cannot-see-callers',
     ask: 'Do you have to open the door to see who is there?',
-    why: 'It is safer to know first.',
+    why: 'It is safer to know who is there before you open the door.',
     fix: 'Add a peephole or video doorbell',
     steps: ['Pick the kind that is easiest for you to see.', 'Ask someone to put it in at your eye level.'],
     doer: 'helper',

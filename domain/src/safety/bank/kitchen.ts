@@ -58,7 +58,7 @@ export const KITCHEN: SafetyQuestion[] = [
   {
     id: 'cloth-near-stove',
     ask: 'Are towels, curtains or paper close to the burners?',
-    why: 'They can catch fire in seconds.',
+    why: 'Cloth and paper can catch fire in seconds.',
     fix: 'Move cloth and paper away from the stove',
     steps: [
       'With the stove off, move towels, mitts and paper away.',
@@ -91,7 +91,7 @@ export const KITCHEN: SafetyQuestion[] = [
   {
     id: 'no-extinguisher',
     ask: 'Is the kitchen missing a fire extinguisher?',
-    why: 'It can stop a very small fire. For any other fire, get out first.',
+    why: 'An extinguisher can stop a very small fire. For any other fire, get out first.',
     fix: 'Get a kitchen fire extinguisher',
     steps: [
       'Get one that is light enough for you to lift.',

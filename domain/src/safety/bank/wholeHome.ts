@@ -119,7 +119,7 @@ export const WHOLE_HOME: SafetyQuestion[] = [
   {
     id: 'warm-outlet',
     ask: 'Has an outlet or switch felt hot, buzzed or sparked?',
-    why: 'These are signs of a wiring problem.',
+    why: 'Heat, buzzing and sparks are signs of a wiring problem.',
     fix: 'Call an electrician about the outlet or switch',
     steps: [
       'Stop using it now.',

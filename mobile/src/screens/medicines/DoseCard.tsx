@@ -83,10 +83,10 @@ function DoseCardBody({ dose, now }: DoseCardProps): ReactElement {
       ) : (
         <Stack key="open" onLayout={({ nativeEvent }) => setOpenHeight(nativeEvent.layout.height)}>
           {isPast && <Text variant="strong">{questionFor(dose, now)}</Text>}
+          {/* No check mark: at a glance it would say that the dose has been taken. */}
           <Button
             {...named(t('medicines.taken'))}
             large
-            icon="check"
             variant={state === 'due' ? 'primary' : 'outline'}
             onPress={() => mark('taken')}
           />

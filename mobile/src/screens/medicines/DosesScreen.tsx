@@ -50,7 +50,6 @@ export function DosesScreen({ route, navigation }: ScreenProps<'Doses'>): ReactE
       {doses.length > 1 && (
         <Button
           large
-          icon="check"
           label={t('medicines.allTaken')}
           disabled={open.length === 0}
           onPress={markAll}

@@ -18,7 +18,7 @@ interface NameStageProps {
 export function NameStage({ searched, lookup, onSearch, onPick, onNone }: NameStageProps): ReactElement {
   const names = lookup.status === 'found' ? lookup.value : null;
   return (
-    <Stage title={t('labels.find.name')}>
+    <Stage title={t(names?.length ? 'labels.find.name' : 'labels.find.byName')}>
       <LookupStatus lookup={lookup} />
       {names && (names.length > 0 ? <NameList names={names} onPick={onPick} /> : <NoMatch name={searched} />)}
       {names && <OtherName searched={searched} onSearch={onSearch} />}

@@ -23,7 +23,7 @@ export function SafetyHistoryScreen({ navigation }: ScreenProps<'SafetyHistory'>
   return (
     <ListScreen
       title={t('safety.history.title')}
-      subtitle={progress}
+      subtitle={completed.length + fixes.length > 0 ? progress : undefined}
       items={completed}
       keyOf={(check) => check.id}
       renderItem={(check) => <CheckRow check={check} />}
