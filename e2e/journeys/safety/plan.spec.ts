@@ -131,7 +131,7 @@ test("A fix of one's own joins a long plan, and markup in it stays text on paper
 
   await member.save(safetySample({ now: Date.now(), days: 200, seed: 1 }));
   await phone.resume();
-  await expect(phone.text('Showing 10 of 11')).toBeVisible();
+  await expect(phone.button('Show the last one')).toBeVisible();
   await phone.tap('Add my own fix');
   await phone.tap('Add to my plan');
   await expect(phone.text('Type what needs fixing')).toBeVisible();
@@ -144,8 +144,27 @@ test("A fix of one's own joins a long plan, and markup in it stays text on paper
   await expect(phone.text('Number 1 of 12 on your plan')).toBeVisible();
   await phone.tap('Back');
   await expect(openFixes(phone).first()).toContainText(title);
-  await phone.tap('Show 2 more');
-  await expect(openFixes(phone)).toHaveCount(12);
+
+  await test.step('Up and Down carry a card past the edge of a page, which slides with it', async () => {
+    const tenth = await openFixes(phone)
+      .last()
+      .getByRole('button', { name: /^Down/ })
+      .getAttribute('aria-label');
+    const card = openFixes(phone).filter({ has: phone.button(tenth) });
+    await phone.tap(tenth);
+    await expect(card.getByRole('img', { name: 'Number 11' })).toBeVisible();
+    await expect(openFixes(phone)).toHaveCount(10);
+    await phone.tap('Show the last one');
+    await expect(openFixes(phone)).toHaveText([/^12/]);
+    await phone.audit('plan-later-page');
+    await phone.tap(openFixes(phone).getByRole('button', { name: /^Up/ }));
+    await expect(openFixes(phone)).toHaveText([/^11/, /^12/]);
+    await expect(card.getByRole('img', { name: 'Number 12' })).toBeVisible();
+    await dragLastToTop(phone, phone.page.mouse);
+    await expect(card.getByRole('img', { name: 'Number 11' })).toBeVisible();
+    await phone.tap('Show the 10 before');
+    await expect(openFixes(phone).first()).toContainText(title);
+  });
 
   await phone.tap('Print or share the plan');
   await phone.audit('print');

@@ -14,11 +14,11 @@ interface PlanListProps {
   /** Open fixes, and those finished during this visit. */
   fixIds: string[];
   scrollRef: AnimatedRef<Animated.ScrollView>;
-  /** The last card moved down, so this many must be shown. */
-  onNeedsMore: (count: number) => void;
+  /** Up or Down is about to move this card past the page's edge. */
+  onLeavesPage: (fixId: string) => void;
 }
 
-function SortablePlan({ fixIds, scrollRef, onNeedsMore }: PlanListProps): ReactElement {
+function SortablePlan({ fixIds, scrollRef, onLeavesPage }: PlanListProps): ReactElement {
   const store = useAppStore();
   const gap = useTheme().space.md;
   const offset = useScrollOffset(scrollRef);
@@ -44,15 +44,18 @@ function SortablePlan({ fixIds, scrollRef, onNeedsMore }: PlanListProps): ReactE
     async (fixId: string, places: 1 | -1) => {
       const ids = shownIds.current;
       const neighbor = selectPlan(store.getState())[selectPriority(store.getState(), fixId) - 1 + places];
-      if (!neighbor || !(await store.dispatch(shiftFix(fixId, places)))) return;
-      announcePlace(fixId);
+      if (!neighbor) return;
       const [from, to] = [ids.indexOf(fixId), ids.indexOf(neighbor.id)];
-      if (to < 0) return onNeedsMore(ids.length + 1);
+      if (to < 0) onLeavesPage(fixId);
+      if (!(await store.dispatch(shiftFix(fixId, places)))) return;
+      announcePlace(fixId);
+      // At the page's edge the card stays where it is, and the page slides.
+      if (to < 0) return;
       const passed = ids.slice(Math.min(from, to), Math.max(from, to) + 1).filter((id) => id !== fixId);
       const distance = passed.reduce((sum, id) => sum + (heights.get(id) ?? 0) + gap, 0);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset.get() + places * distance) });
     },
-    [announcePlace, gap, heights, offset, onNeedsMore, scrollRef, store],
+    [announcePlace, gap, heights, offset, onLeavesPage, scrollRef, store],
   );
 
   const drop = async ({
@@ -62,8 +65,10 @@ function SortablePlan({ fixIds, scrollRef, onNeedsMore }: PlanListProps): ReactE
     toIndex,
   }: SortableGridDragEndParams<string>): Promise<void> => {
     if (fromIndex === toIndex) return;
-    const openIds = data.filter((id) => selectPriority(store.getState(), id) > 0);
-    if (await store.dispatch(placeFix(key, openIds.indexOf(key) + 1))) announcePlace(key);
+    const priorityOf = (id: string): number => selectPriority(store.getState(), id);
+    const openIds = data.filter((id) => priorityOf(id) > 0);
+    const firstOnPage = Math.min(...openIds.map(priorityOf));
+    if (await store.dispatch(placeFix(key, firstOnPage + openIds.indexOf(key)))) announcePlace(key);
     // The grid keeps its own order after a drop, so it starts over when that order was not stored.
     else setAttempt(attempt + 1);
   };

@@ -1,23 +1,30 @@
 import { sameValue, suggestedOrder } from '@home-safety/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button, Notice, Pair } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppStore } from '../../../store/hooks';
 import { saveFixOrder, selectPlan } from '../../../store/safety';
 
-export const PlanTools = memo(function PlanTools({ canSort }: { canSort: boolean }): ReactElement {
+interface PlanToolsProps {
+  canSort: boolean;
+  onReorder: () => void;
+}
+
+export function PlanTools({ canSort, onReorder }: PlanToolsProps): ReactElement {
   const navigation = useNavigation();
   const store = useAppStore();
   const [before, setBefore] = useState<readonly string[] | 'same'>();
 
   const suggest = async (): Promise<void> => {
+    onReorder();
     const plan = selectPlan(store.getState());
     const [own, suggested] = [plan.map(({ id }) => id), suggestedOrder(plan)];
     if (sameValue(own, suggested)) setBefore(before ?? 'same');
     else if (await store.dispatch(saveFixOrder(suggested))) setBefore(own);
   };
   const undo = async (own: readonly string[]): Promise<void> => {
+    onReorder();
     if (await store.dispatch(saveFixOrder(own))) setBefore(undefined);
   };
 
@@ -48,4 +55,4 @@ export const PlanTools = memo(function PlanTools({ canSort }: { canSort: boolean
       )}
     </>
   );
-});
+}
