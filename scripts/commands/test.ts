@@ -17,6 +17,7 @@ const bundleFor = (platform: string): Invocation => ({
     '--platform',
     platform,
     '--no-bytecode',
+    '--no-minify',
     '--output-dir',
     `../.cache/${platform}`,
   ],
@@ -49,14 +50,18 @@ export async function run(wanted: string[]): Promise<void> {
 
   if (needs('commands', 'backend', 'journeys')) await findMongod();
   if (needs('journeys')) await ensureBrowser();
-  if (needs('commands', 'journeys')) await buildWeb();
+  const webBuilt = needs('commands', 'journeys') ? buildWeb() : undefined;
 
   const outcomes: Outcome[] = [];
   const waiting = names.filter((name) => name !== 'journeys');
   const lane = async (): Promise<void> => {
-    for (let name = waiting.shift(); name; name = waiting.shift()) outcomes.push(await runStep(name));
+    for (let name = waiting.shift(); name; name = waiting.shift()) {
+      // The other lanes go on meanwhile.
+      if (name === 'commands') await webBuilt;
+      outcomes.push(await runStep(name));
+    }
   };
-  await Promise.all(Array.from({ length: Math.min(CORES, 4) }, lane));
+  await Promise.all([webBuilt, ...Array.from({ length: Math.min(CORES, 4) }, lane)]);
   // The journeys fill every core by themselves.
   if (needs('journeys')) outcomes.push(await runStep('journeys'));
 

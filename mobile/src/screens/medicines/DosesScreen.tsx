@@ -48,12 +48,7 @@ export function DosesScreen({ route, navigation }: ScreenProps<'Doses'>): ReactE
       <DoseGroups doses={doses} now={now} />
       {/* After the cards, so that every name and dose has been seen first. */}
       {doses.length > 1 && (
-        <Button
-          large
-          label={t('medicines.allTaken')}
-          disabled={open.length === 0}
-          onPress={markAll}
-        />
+        <Button large label={t('medicines.allTaken')} disabled={open.length === 0} onPress={markAll} />
       )}
       {!doses.some((dose) => mayBeMissed(dose, now)) && (
         <CallPharmacyButton medicineId={doses.length === 1 ? doses[0]?.medicineId : undefined} />
