@@ -100,7 +100,7 @@ for (const name of SAMPLES)
       await expect(phone.button("Don't send: A ride")).toBeVisible();
       await open(/^Circle feed/);
       await expect(phone.text('Home again')).toBeVisible();
-      await expect(posts(phone).last()).toContainText(/A good walk.*To Sam/);
+      await expect(posts(phone).last()).toContainText(/To Sam.*A good walk/);
       await open('Sam');
       await expect(phone.button("Don't send: Invite for Lena")).toBeVisible();
     });
