@@ -17,13 +17,14 @@ import {
 } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
-import { selectPlan, selectPriority, useFix } from '../../../store/safety';
+import { selectPlan, useFix } from '../../../store/safety';
 import { HelperTag } from '../../help/onFix';
 import { AskAboutFix, FinishButton } from '../fix/FixActions';
 import { DangerTag, DoerTag } from '../fix/FixTags';
 import { actionName } from '../fix/fixWords';
 import { useRoomNamer } from '../roomWords';
 import { JustFinished } from './JustFinished';
+import { usePriority } from './usePriority';
 
 type Shift = (fixId: string, places: 1 | -1) => Promise<void>;
 
@@ -103,7 +104,7 @@ function CardTop({ fix, room }: { fix: Fix; room: string }): ReactElement {
 }
 
 function Priority({ fixId }: { fixId: string }): ReactElement {
-  const priority = useAppSelector((state) => selectPriority(state, fixId));
+  const priority = usePriority(fixId);
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label={t('safety.plan.number', { priority })} style={styles.number}>
