@@ -86,6 +86,28 @@ test('Acceptance check 3: a bathroom check with three Yes answers gives fixes 1 
   });
 });
 
+test('The longest question and its three answers are in view on a small phone, and at 200% on a usual one', async ({
+  openPhone,
+  member,
+}) => {
+  const longest = QUESTIONS.reduce((most, each) => (each.ask.length > most.ask.length ? each : most));
+  const phone = await openPhone({ account: member });
+  await phone.tap(/^Safety check/);
+  await phone.tap(/^Bathroom,/);
+  await answerAll(phone, 'bathroom', {}, { to: QUESTIONS.indexOf(longest) });
+  for (const [width, height, scale] of [
+    [360, 640, 1],
+    [375, 667, 1.35],
+    [390, 844, 2],
+  ]) {
+    await phone.page.setViewportSize({ width, height });
+    await phone.page.evaluate((size) => (document.documentElement.style.fontSize = size), `${16 * scale}px`);
+    await expect(phone.text(longest.why)).toHaveCSS('font-size', `${20 * scale}px`);
+    for (const part of [phone.heading(longest.ask), ...['Yes', 'No', 'Not sure'].map((a) => phone.button(a))])
+      await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('A whole home with two bathrooms is checked offline at 200% text, and a re-check makes no duplicate', async ({
   openPhone,
   member,

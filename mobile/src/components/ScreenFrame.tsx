@@ -30,7 +30,7 @@ export interface FrameProps {
   onBack?: PressHandler | null;
   /** The main actions. They stay in view unless they would crowd out the body, and then they follow it. */
   footer?: ReactNode;
-  /** In view at every text size: only for Emergency. */
+  /** Always in view: only for Emergency and a question's answers. */
   pinned?: ReactNode;
 }
 

@@ -7,6 +7,7 @@ import { ReadAloud } from '../../shared/ReadAloud';
 import { useRoomNamer } from '../roomWords';
 import { LastTime } from './LastTime';
 import { useAnswering } from './useAnswering';
+import { useAnswersPinned } from './useAnswersPinned';
 
 interface QuestionStepProps {
   checkId: string;
@@ -22,6 +23,7 @@ interface QuestionStepProps {
 export function QuestionStep(props: QuestionStepProps): ReactElement {
   const { checkId, question, answer, place, onBack, onAnswered, children } = props;
   const { isLargeText } = useTheme();
+  const arePinned = useAnswersPinned();
   const room = useRoomNamer()(roomIdOfCheck(checkId));
   const give = useAnswering(checkId, question);
   const note = place && t('safety.check.place', place);
@@ -46,24 +48,24 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
     );
   });
 
-  // At large text the answers cannot stay pinned, so they come straight after the question.
   return (
     <Screen
       note={place && isLargeText ? t('safety.check.placeShort', place) : note}
       onBack={onBack}
       scrollKey={question.id}
-      footer={!isLargeText && answers}
+      pinned={arePinned && answers}
     >
       {place && note && <ProgressBar value={place.number} max={place.count} name={note} />}
-      <Text color="quiet">{room}</Text>
+      {!isLargeText && <Text color="quiet">{room}</Text>}
       <Card>
         <Heading kind="title" variant={isLargeText ? 'heading' : 'title'}>
           {question.ask}
         </Heading>
-        {isLargeText && answers}
+        {!arePinned && answers}
         <Text color="quiet">{question.why}</Text>
         <ReadAloud text={`${question.ask} ${question.why}`} />
       </Card>
+      {isLargeText && <Text color="quiet">{room}</Text>}
       <LastTime checkId={checkId} questionId={question.id} />
       {children}
     </Screen>
