@@ -1,4 +1,4 @@
-import { checkKind, DAY_MS, PHOTO_EDGE } from '@home-safety/domain';
+import { checkKind, DAY_MS, fixKind, PHOTO_EDGE } from '@home-safety/domain';
 import sharp from 'sharp';
 import { expect, type Phone, test } from '../../support';
 import { answerAll, checkEdits, choosePhoto } from './steps';
@@ -8,6 +8,14 @@ const RUG = 'Take up or tape down the loose rug';
 async function expectShown(phone: Phone, name) {
   await expect.poll(() => phone.role('img', name).evaluate((image) => image.naturalWidth)).toBe(PHOTO_EDGE);
 }
+
+const storedPhotos = (phone: Phone) =>
+  phone.page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('home-safety-photos'));
+    return resultOf(database.transaction('photos').objectStore('photos').getAllKeys());
+  });
 
 test('A photo taken offline survives a restart, uploads once without its location, and can be removed', async ({
   openPhone,
@@ -76,5 +84,14 @@ test('A photo taken offline survives a restart, uploads once without its locatio
     await tablet.tap(tablet.role('dialog').getByRole('button', { name: 'Remove photo' }));
     await expect(tablet.role('img', 'The room this time')).toBeHidden();
     await expect.poll(async () => (await member.api.get(url, { validateStatus: null })).status).toBe(404);
+  });
+
+  await test.step("the phone that took it deletes its copy, and keeps the fix's", async () => {
+    await expect
+      .poll(async () => (await member.records(checkKind)).some(({ values }) => values.photoKey))
+      .toBe(false);
+    await phone.restart();
+    const [fix] = await member.records(fixKind);
+    await expect.poll(() => storedPhotos(phone)).toEqual([expect.stringContaining(fix.values.photoKey)]);
   });
 });

@@ -5,6 +5,8 @@ import { reportError } from './crashReports';
 
 export type PhotoSource = 'camera' | 'library';
 export type PickProblem = 'refused' | 'unavailable' | 'notImage' | 'tooLarge';
+/** A temporary JPEG of at most `PHOTO_EDGE` a side, or null if the member backed out. */
+type Picked = { uri: string } | { problem: PickProblem } | null;
 
 /** Above any phone camera's photo, and below what would exhaust memory while it is resized. */
 export const MAX_PICKED_MEGABYTES = 50;
@@ -16,10 +18,7 @@ export async function systemWillAskForCamera(): Promise<boolean> {
   return !granted && canAskAgain;
 }
 
-/** A temporary JPEG of at most `PHOTO_EDGE` a side, or null if the member backed out. */
-export async function pickPhoto(
-  source: PhotoSource,
-): Promise<{ uri: string } | { problem: PickProblem } | null> {
+export async function pickPhoto(source: PhotoSource): Promise<Picked> {
   let asset: ImagePicker.ImagePickerAsset | undefined;
   try {
     // The system's photo chooser needs no permission.
@@ -34,6 +33,16 @@ export async function pickPhoto(
     reportError(error);
     return { problem: 'unavailable' };
   }
+  return prepared(asset);
+}
+
+/** Android may end the app while the camera is open, and then holds the photo until it is asked for. */
+export async function photoPickedWhileEnded(): Promise<Picked> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return prepared(result && 'assets' in result ? result.assets?.[0] : undefined);
+}
+
+async function prepared(asset: ImagePicker.ImagePickerAsset | undefined): Promise<Picked> {
   if (!asset) return null;
   if ((asset.fileSize ?? 0) > MAX_PICKED_MEGABYTES * 1_000_000) return { problem: 'tooLarge' };
   return shrunk(asset).then(

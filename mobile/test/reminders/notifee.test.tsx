@@ -13,7 +13,7 @@ import { notifier } from '../../src/device/notifier';
 import { changeSession } from '../../src/store/appStore';
 import { preferencesChanged } from '../../src/store/preferences/preferencesSlice';
 import '../../src/tasks';
-import { launchApp, MEMBER, press, resetApp } from '../support/launchApp';
+import { launchApp, MEMBER, press, resetApp, restartApp } from '../support/launchApp';
 import { fakeNotifee } from './fakeNotifee';
 import { addMedicine, dispatch, doseLogs, monday, MONDAY, reconcile, setClock, tuesday } from './support';
 
@@ -22,7 +22,6 @@ const TAKEN = { id: 'taken' };
 let phone: ReturnType<typeof fakeNotifee>;
 
 const choose = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const restart = () => act(() => changeSession({ standing: MEMBER, ended: null }));
 
 beforeEach(async () => {
   phone = fakeNotifee();
@@ -152,7 +151,7 @@ test('cases 8 and 14: a launch restores dropped alarms, and a repeat schedules n
   await reconcile();
   expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
   phone.alarms.clear();
-  await restart();
+  await restartApp();
   await reconcile();
   expect([phone.alarms.size, phone.pending.size]).toEqual([50, 50]);
 });

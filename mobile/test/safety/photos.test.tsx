@@ -10,7 +10,7 @@ import { photosFeature } from '../../src/store/photos/feature';
 import { serverRestored } from '../../src/store/records';
 import { saveNewFix } from '../../src/store/safety';
 import { sendNow } from '../../src/store/sync';
-import { launchApp, MEMBER, press, resetApp } from '../support/launchApp';
+import { launchApp, MEMBER, press, resetApp, restartApp } from '../support/launchApp';
 import { files, fileSystem } from './fakePhone';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakePhone').fileSystem);
@@ -21,6 +21,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
 }));
 
 const picker = jest.mocked(ImagePicker);
@@ -86,6 +87,35 @@ test("says why before the system asks, then keeps a resized JPEG in the account'
   await press('Remove photo');
   await press('Keep it');
   expect(kept()).toHaveLength(1);
+});
+
+describe('Android ends the app while the camera is open', () => {
+  async function retakeAndBeEnded(pendingResult) {
+    picker.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    await openFix();
+    await press('Take a photo');
+    picker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+    await press('Take a new photo');
+    await press('Replace it');
+    await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalledTimes(2));
+    picker.getPendingResultAsync.mockResolvedValueOnce(pendingResult);
+    await restartApp();
+  }
+
+  test('the photo takes the place of the old one, and is shown', async () => {
+    await retakeAndBeEnded({ canceled: false, assets: [{ ...SHOT, uri: 'file:///cache/second.jpg' }] });
+    const photo = await screen.findByLabelText('The fix');
+    expect([...files.values()]).toEqual([expect.objectContaining({ from: 'file:///cache/second.jpg' })]);
+    expect(photo.props.source).toMatchObject([{ uri: kept()[0] }]);
+  });
+
+  test('the old photo stays if the member took none', async () => {
+    await retakeAndBeEnded(null);
+    await press(/^Action plan/);
+    await press(/^Oil the gate/);
+    expect(await screen.findByLabelText('The fix')).toBeOnTheScreen();
+    expect([...files.values()]).toEqual([expect.objectContaining({ from: SHOT.uri })]);
+  });
 });
 
 test('a refused camera blocks nothing, and a file that is too large is named as such', async () => {

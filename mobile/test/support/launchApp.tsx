@@ -22,6 +22,9 @@ export async function launchApp(standing?: typeof MEMBER) {
   await screen.findByRole('button', { name: /^Emergency/ }, { timeout: 20_000 });
 }
 
+/** Opens the store afresh from storage. */
+export const restartApp = () => act(() => changeSession({ standing: MEMBER, ended: null }));
+
 export async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name }, { timeout: 20_000 });
   await act(async () => fireEvent.press(button));

@@ -51,9 +51,10 @@ export function PhotoDraft(props: DraftProps): ReactElement {
     [dispatch],
   );
 
-  const change = (key: string | null): void => {
+  const change = async (key: string | null): Promise<void> => {
     unsentKey.current = key;
     setPhotoKey(key);
+    if (photoKey) await dispatch(removePhoto(photoKey));
   };
 
   return (

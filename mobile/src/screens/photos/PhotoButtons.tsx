@@ -10,27 +10,24 @@ import {
 } from '../../device/camera';
 import { t } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
-import { keepPhoto, removePhoto } from '../../store/photos';
+import { keepPhoto, type PhotoSubject, whileAwaitingPhoto } from '../../store/photos';
 
 export interface PhotoButtonsProps {
   photoKey: string | null;
   /** What it shows. Another photo may be on the same screen. */
   name: string;
-  /** The new photo is already stored. Answering false keeps the old one. */
-  onChange: (photoKey: string | null) => unknown;
+  /** The new photo is already stored. */
+  onChange: (photoKey: string | null) => Promise<unknown>;
+  /** Where the photo goes if the app is ended before it arrives. */
+  subject?: PhotoSubject;
 }
 
-/** Take, choose or remove. Whichever photo is left over is deleted. */
-export function PhotoButtons({ photoKey, name, onChange }: PhotoButtonsProps): ReactElement {
+/** Take, choose or remove. */
+export function PhotoButtons({ photoKey, name, onChange, subject }: PhotoButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [isBusy, setBusy] = useState(false);
   const [problem, setProblem] = useState<PickProblem | 'notSaved'>();
-
-  const replaceWith = async (next: string | null): Promise<void> => {
-    const unused = (await onChange(next)) === false ? next : photoKey;
-    if (unused) await dispatch(removePhoto(unused));
-  };
 
   const mayPick = async (source: PhotoSource): Promise<boolean> => {
     const replace = {
@@ -52,10 +49,10 @@ export function PhotoButtons({ photoKey, name, onChange }: PhotoButtonsProps): R
     setProblem(undefined);
     if (!(await mayPick(source))) return;
     setBusy(true);
-    const picked = await pickPhoto(source);
+    const picked = await dispatch(whileAwaitingPhoto(subject ?? null, () => pickPhoto(source)));
     if (picked && 'uri' in picked) {
       const key = await dispatch(keepPhoto(picked.uri));
-      if (key) await replaceWith(key);
+      if (key) await onChange(key);
       else setProblem('notSaved');
     } else setProblem(picked?.problem);
     setBusy(false);
@@ -69,7 +66,7 @@ export function PhotoButtons({ photoKey, name, onChange }: PhotoButtonsProps): R
       cancelLabel: t('photos.remove.cancel'),
       danger: true,
     });
-    if (isSure) await replaceWith(null);
+    if (isSure) await onChange(null);
   };
 
   const settings = { label: t('photos.camera.settings'), onPress: openSettings };

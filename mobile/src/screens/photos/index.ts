@@ -1,4 +1,4 @@
 export * from './Photo';
-export * from './PhotoButtons';
 export * from './PhotoField';
 export * from './PhotoPair';
+export * from './SubjectPhotoButtons';

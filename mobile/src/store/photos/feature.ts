@@ -1,5 +1,7 @@
+import { watchResume } from '../../device/foreground';
 import { photoFolderOf } from '../../device/photoFiles';
 import type { StoreFeature } from '../types';
+import { dropDetachedPhotos, recoverPhoto } from './attaching';
 import { photosSlice, waitingKeys } from './photosSlice';
 import { sendPhotos } from './sending';
 
@@ -7,7 +9,13 @@ export const photosReducers = { photos: photosSlice.reducer };
 
 export const photosFeature: StoreFeature = {
   persisted: ['photos'],
+  start(store) {
+    const recover = (): void => void store.dispatch(recoverPhoto());
+    recover();
+    return watchResume(recover);
+  },
   send: sendPhotos,
+  refresh: dropDetachedPhotos,
   countUnsent: ({ photos }) => waitingKeys(photos).length + photos.removing.length,
   erase:
     () =>

@@ -2,14 +2,11 @@ import { checkKind, checksBefore } from '@home-safety/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../../components';
 import { t } from '../../../i18n';
-import { useAppDispatch } from '../../../store/hooks';
 import { useRecord, useRecords } from '../../../store/records';
-import { saveCheckPhoto } from '../../../store/safety';
-import { PhotoButtons, PhotoPair } from '../../photos';
+import { PhotoPair, SubjectPhotoButtons } from '../../photos';
 
 /** A check's photo, with the room's last earlier one to compare. */
 export function CheckPhotos({ checkId }: { checkId: string }): ReactElement {
-  const dispatch = useAppDispatch();
   const photoKey = useRecord(checkKind, checkId)?.photoKey ?? null;
   const earlier = checksBefore(useRecords(checkKind), checkId).find((check) => check.photoKey);
   return (
@@ -21,10 +18,10 @@ export function CheckPhotos({ checkId }: { checkId: string }): ReactElement {
           { photoKey: earlier?.photoKey, caption: t('safety.check.photo.before') },
         ]}
       />
-      <PhotoButtons
+      <SubjectPhotoButtons
         name={t('safety.check.photo.now')}
         photoKey={photoKey}
-        onChange={(key) => dispatch(saveCheckPhoto(checkId, key))}
+        subject={{ type: 'check', id: checkId }}
       />
     </Card>
   );

@@ -2,13 +2,11 @@ import { type Fix, fixKind, roomPhotoFor } from '@home-safety/domain';
 import type { ReactElement } from 'react';
 import { Card, Heading, Text } from '../../../components';
 import { t } from '../../../i18n';
-import { useAppDispatch } from '../../../store/hooks';
 import { useRecord } from '../../../store/records';
-import { saveFix, useAllChecks } from '../../../store/safety';
-import { PhotoButtons, PhotoPair } from '../../photos';
+import { useAllChecks } from '../../../store/safety';
+import { PhotoPair, SubjectPhotoButtons } from '../../photos';
 
 export function FixPhotos({ fix: { id, photoKey } }: { fix: Fix }): ReactElement {
-  const dispatch = useAppDispatch();
   const checks = useAllChecks();
   const entry = useRecord(fixKind, id);
   return (
@@ -21,10 +19,10 @@ export function FixPhotos({ fix: { id, photoKey } }: { fix: Fix }): ReactElement
         ]}
       />
       {!photoKey && <Text color="quiet">{t('safety.fix.photoHint')}</Text>}
-      <PhotoButtons
+      <SubjectPhotoButtons
         name={t('safety.fix.fixPhoto')}
         photoKey={photoKey}
-        onChange={(key) => dispatch(saveFix(id, { photoKey: key }))}
+        subject={{ type: 'fix', id }}
       />
     </Card>
   );
