@@ -2,7 +2,7 @@ import { type Day, lastDays, type Month, monthOf } from '../calendar';
 import { type Readings, type WellnessEntry, wellnessId } from './entry';
 import type { WearableBrand } from './wearables';
 
-export const TREND_METRICS = ['steps', 'sleepMinutes', 'weightKg', 'pressure', 'mood'] as const;
+export const TREND_METRICS = ['steps', 'sleepMinutes', 'weightKg', 'mood', 'pressure'] as const;
 export type TrendMetric = (typeof TREND_METRICS)[number];
 
 export const TREND_SPANS = [7, 30, 90] as const;

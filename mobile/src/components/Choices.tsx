@@ -105,6 +105,8 @@ const useStyles = makeStyles(({ colors, radius, space, isLargeText }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
+    // Short labels then line up in two equal columns.
+    minWidth: '44%',
     maxWidth: '100%',
     gap: 8,
     paddingVertical: space.sm,

@@ -39,8 +39,14 @@ export function dayInWords(day: Day, today: Day, options?: { midSentence: boolea
 }
 
 /** "Yesterday at 8:04 AM" */
-export function dayAndTime(instant: number, now: number): string {
-  return t('common.time.dayAt', { day: dayInWords(dayOf(instant), dayOf(now)), time: clockTime(instant) });
+export function dayAndTime(instant: number, now: number, options?: { midSentence: boolean }): string {
+  const day = dayInWords(dayOf(instant), dayOf(now), options);
+  return t('common.time.dayAt', { day, time: clockTime(instant) });
+}
+
+/** "yesterday at 8:04 AM" */
+export function whenInWords(instant: number, now: number): string {
+  return dayAndTime(instant, now, { midSentence: true });
 }
 
 /** "just now", "2 minutes ago", "yesterday", "on January 6" */

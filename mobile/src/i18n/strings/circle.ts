@@ -110,7 +110,7 @@ export const circleStrings = {
   'post.gone': 'This post is no longer shared.',
   'post.photo': 'Shared photo',
   'post.forDay': 'For {day}',
-  'post.place.when': 'Where the phone was: {when}',
+  'post.place.when': 'The phone was here {when}',
   'post.place.point': '{lat}, {lng}',
   'post.place.accuracy': 'Within about {meters} meters',
   'post.place.open': 'Open in maps',

@@ -18,7 +18,7 @@ export const labelsStrings = {
 
   'labels.find': 'Find label',
   'labels.find.name': 'Which name is on your bottle?',
-  'labels.find.byName': 'Looking it up by name',
+  'labels.find.byName': 'Search by name',
   'labels.find.otherName': 'Look up another name',
   'labels.find.nameField': 'Name to look up',
   'labels.find.search': 'Look up',

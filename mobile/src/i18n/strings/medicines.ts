@@ -69,7 +69,7 @@ export const medicinesStrings = {
 
   'medicines.history.title': 'Last 7 days',
   'medicines.history.empty': 'Doses will be listed here once their time has come.',
-  'medicines.history.hint': "Tap one of today's or yesterday's to correct it.",
+  'medicines.history.hint': 'Tap a dose from today or yesterday to correct it.',
   'medicines.history.tally': '{taken} of {count} taken',
   'medicines.history.row': '{name}, {detail}, {state}',
 

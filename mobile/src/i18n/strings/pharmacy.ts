@@ -21,7 +21,7 @@ export const pharmacyStrings = {
   'pharmacy.edit.phoneHint': 'With the area code. For an extension, add # and its number.',
   'pharmacy.edit.willCall': 'This will call',
   'pharmacy.edit.usual': 'My usual pharmacy',
-  'pharmacy.edit.usualDetail': 'The one that Home calls',
+  'pharmacy.edit.usualDetail': 'The one you call from Home',
   'pharmacy.edit.saved': '{name} is saved.',
   'pharmacy.remove': 'Remove pharmacy',
   'pharmacy.remove.title': 'Remove {name}?',

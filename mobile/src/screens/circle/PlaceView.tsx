@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, Notice, Stack, Text } from '../../components';
 import { openInMaps, type Place } from '../../device/location';
 import { t } from '../../i18n';
-import { dayAndTime, useNow } from '../../utils';
+import { useNow, whenInWords } from '../../utils';
 
 export function PlaceView({ place }: { place: Place }): ReactElement {
   const { lat, lng, accuracyMeters, locatedAt } = place;
@@ -11,7 +11,7 @@ export function PlaceView({ place }: { place: Place }): ReactElement {
   return (
     <>
       <Stack gap="xs">
-        <Text>{t('post.place.when', { when: dayAndTime(locatedAt, now) })}</Text>
+        <Text>{t('post.place.when', { when: whenInWords(locatedAt, now) })}</Text>
         <Text selectable color="quiet">
           {t('post.place.point', { lat, lng })}
         </Text>

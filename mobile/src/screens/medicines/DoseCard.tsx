@@ -15,8 +15,8 @@ import {
 import { t } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { markDoses, unmarkDose } from '../../store/medicines';
-import { announce, clockTime, dayInWords } from '../../utils';
-import { type StateTag, stateTagOf, whenInWords } from './words';
+import { announce, clockTime, dayInWords, whenInWords } from '../../utils';
+import { type StateTag, stateTagOf } from './words';
 
 interface DoseCardProps {
   dose: Dose;

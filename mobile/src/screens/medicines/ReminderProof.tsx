@@ -9,8 +9,7 @@ import {
   sendTestReminder,
   TEST_DELAY_MS,
 } from '../../store/reminders';
-import { monthDay, useNow } from '../../utils';
-import { whenInWords } from './words';
+import { monthDay, useNow, whenInWords } from '../../utils';
 
 /** What the phone's own queue holds, and a way to hear a reminder. */
 export function ReminderProof(): ReactNode {

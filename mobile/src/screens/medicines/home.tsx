@@ -14,8 +14,7 @@ import { t } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectMedicineRecords } from '../../store/medicines';
 import { remindersNeedOpenPage, selectReminderTrouble } from '../../store/reminders';
-import { clockTime, useNow } from '../../utils';
-import { whenInWords } from './words';
+import { clockTime, useNow, whenInWords } from '../../utils';
 
 /** A longer word would be split across the lines of a half-width tile. */
 const LONG_WORD = /\S{14}/;

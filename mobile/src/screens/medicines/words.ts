@@ -22,12 +22,6 @@ export function routineInWords(routine: Routine): string {
   return t('medicines.schedule.someDays', { days: joinList(routine.weekdays.map(weekdayWord)), times });
 }
 
-/** "today at 8:00 PM". A day a week or more away is given by its date. */
-export function whenInWords(instant: number, now: number): string {
-  const day = dayInWords(dayOf(instant), dayOf(now), { midSentence: true });
-  return t('common.time.dayAt', { day, time: clockTime(instant) });
-}
-
 export function both(first: string, second: string): string {
   return t('medicines.both', { first, second });
 }

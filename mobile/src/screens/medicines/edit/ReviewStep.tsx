@@ -5,10 +5,10 @@ import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMedicineRecords } from '../../../store/medicines';
 import { usePharmacies } from '../../../store/pharmacy';
-import { useNow } from '../../../utils';
+import { useNow, whenInWords } from '../../../utils';
 import { AdviceDisclaimer } from '../../labels/AdviceDisclaimer';
 import { StartsTomorrow } from '../StartsTomorrow';
-import { both, routineInWords, timesInWords, weekdayWord, whenInWords } from '../words';
+import { both, routineInWords, timesInWords, weekdayWord } from '../words';
 import type { Step } from './steps';
 
 interface ReviewProps {

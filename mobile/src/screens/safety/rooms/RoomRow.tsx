@@ -24,7 +24,7 @@ function detailOf({ room, lastCheck }: RoomOverview, today: Day): string {
     });
   const unchecked = t('safety.rooms.unchecked');
   return room.id === 'whole_home' || room.id === 'other'
-    ? `${t(`safety.rooms.hint.${room.id}`)}. ${unchecked}`
+    ? `${t(`safety.rooms.hint.${room.id}`)}.\n${unchecked}`
     : unchecked;
 }
 
