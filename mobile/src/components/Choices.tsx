@@ -106,7 +106,7 @@ const useStyles = makeStyles(({ colors, radius, space, isLargeText }) => ({
     alignItems: 'center',
     flexGrow: 1,
     // Short labels then line up in two equal columns.
-    minWidth: '44%',
+    minWidth: '48%',
     maxWidth: '100%',
     gap: 8,
     paddingVertical: space.sm,
@@ -117,5 +117,5 @@ const useStyles = makeStyles(({ colors, radius, space, isLargeText }) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.brand, backgroundColor: colors.brand },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));
