@@ -9,6 +9,8 @@ import { fullLengthPicture, saveSheet } from './sheet';
 export const IN_PAGE_AUDIT = buildSync({
   entryPoints: [fileURLToPath(new URL('inPage/index.ts', import.meta.url))],
   bundle: true,
+  loader: { '.woff2': 'binary' },
+  target: 'es2022',
   write: false,
 }).outputFiles[0]!.text;
 

@@ -1,3 +1,4 @@
+import './font';
 import { lowContrast } from './contrast';
 import { crampedContent, outOfKeyboardReach, sidewaysScroll, smallTargets } from './layout';
 import { brokenWords, clippedText, smallText } from './text';
